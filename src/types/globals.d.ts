@@ -1,0 +1,13 @@
+// Hermes provides these globals; React Native's types do not declare them.
+
+declare class TextDecoder {
+  constructor(label?: string, options?: { fatal?: boolean });
+  decode(bytes?: ArrayBuffer | ArrayBufferView, options?: { stream?: boolean }): string;
+}
+
+declare function atob(base64: string): string;
+
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
