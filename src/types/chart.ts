@@ -43,6 +43,8 @@ export interface Chart {
   series: Series;
   /** The headline figure. Null is shown as a dash. */
   value: number | null;
+  /** True when `value` is the sum of the series, not its last point. A total has no change to show. */
+  isValueTotal?: boolean;
   /** User text that follows the value, such as "of 60". */
   valueCaption: string | null;
   /** Epoch milliseconds of the data. Null before the first successful refresh. */
