@@ -1,0 +1,93 @@
+export interface JsonToken {
+  kind: 'key' | 'string' | 'number' | 'literal' | 'plain';
+  text: string;
+}
+
+export type JsonLine = JsonToken[];
+
+/** A string, which may lack its closing quote; a punctuation mark; or any other run of characters. */
+const LEXEME_PATTERN = /"[^"\\]*(?:\\[\s\S]?[^"\\]*)*"?|[{}[\],:]|[^\s"{}[\],:]+/g;
+const NUMBER_PATTERN = /^-?\d/;
+const LITERALS = ['true', 'false', 'null'];
+const MAX_INLINE_LENGTH = 32;
+/** Bounds the output of a deeply nested document, whose indentation would otherwise grow quadratically. */
+const MAX_INDENT_DEPTH = 20;
+
+function isOpeningBracket(lexeme: string | undefined): boolean {
+  return lexeme === '{' || lexeme === '[';
+}
+
+function isClosingBracket(lexeme: string | undefined): boolean {
+  return lexeme === '}' || lexeme === ']';
+}
+
+function getTokenKind(lexeme: string, nextLexeme: string | undefined): JsonToken['kind'] {
+  if (lexeme.startsWith('"')) {
+    return nextLexeme === ':' ? 'key' : 'string';
+  }
+  if (NUMBER_PATTERN.test(lexeme)) {
+    return 'number';
+  }
+  return LITERALS.includes(lexeme) ? 'literal' : 'plain';
+}
+
+/** Returns whether the container that opens at `openingIndex` is short and holds no other container. */
+function fitsOnOneLine(lexemes: string[], openingIndex: number): boolean {
+  let length = 0;
+  for (let index = openingIndex + 1; length <= MAX_INLINE_LENGTH; index++) {
+    const lexeme = lexemes[index];
+    if (lexeme === undefined || isOpeningBracket(lexeme)) {
+      return false;
+    }
+    if (isClosingBracket(lexeme)) {
+      return true;
+    }
+    length += lexeme.length;
+  }
+  return false;
+}
+
+function needsSpace(previous: string, current: string): boolean {
+  const isEmptyObject = previous === '{' && current === '}';
+  return !(isEmptyObject || previous === '[' || current === ']' || current === ',' || current === ':');
+}
+
+/**
+ * Indents `text` without parsing it, so numbers keep every digit and duplicate keys stay. Only whitespace outside
+ * strings changes, also when `text` is truncated or is not valid JSON.
+ */
+export function formatJsonLines(text: string): JsonLine[] {
+  const lexemes = text.match(LEXEME_PATTERN) ?? [];
+  const lines: JsonLine[] = [];
+  let line: JsonLine = [];
+  let depth = 0;
+  let isInline = false;
+  let previous = '';
+
+  lexemes.forEach((lexeme, index) => {
+    if (isClosingBracket(lexeme)) {
+      depth = Math.max(depth - 1, 0);
+    }
+    const isLineBoundary =
+      isOpeningBracket(previous) ||
+      previous === ',' ||
+      isClosingBracket(lexeme) ||
+      (isClosingBracket(previous) && lexeme !== ',');
+    if (index === 0 || (isLineBoundary && !isInline)) {
+      line = depth > 0 ? [{ kind: 'plain', text: '  '.repeat(Math.min(depth, MAX_INDENT_DEPTH)) }] : [];
+      lines.push(line);
+    } else if (needsSpace(previous, lexeme)) {
+      line.push({ kind: 'plain', text: ' ' });
+    }
+    line.push({ kind: getTokenKind(lexeme, lexemes[index + 1]), text: lexeme });
+
+    if (isOpeningBracket(lexeme)) {
+      depth++;
+      isInline = fitsOnOneLine(lexemes, index);
+    } else if (isClosingBracket(lexeme)) {
+      isInline = false;
+    }
+    previous = lexeme;
+  });
+  return lines;
+}
