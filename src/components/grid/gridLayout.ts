@@ -1,0 +1,93 @@
+import type { GridCell, GridColumn } from '../../types/grid';
+
+export const CELL_PADDING = 12;
+export const CELL_FONT_SIZE = 13;
+export const HEADER_ICON_SIZE = 14;
+export const HEADER_ICON_GAP = 4;
+/** Beyond this scale, a phone would show less than one column. */
+export const MAX_FONT_SCALE = 2;
+
+const ROW_HEIGHT = 44;
+const HEADER_HEIGHT = 52;
+const MIN_COLUMN_WIDTH = 56;
+/** JetBrains Mono advances 0.6 em. */
+const CELL_CHARACTER_WIDTH = 0.6 * CELL_FONT_SIZE;
+const TYPE_CHARACTER_WIDTH = 0.6 * 11;
+/** A little above the mean advance of Poppins Medium at 13 points. */
+const NAME_CHARACTER_WIDTH = 8;
+/** The length of a uuid, so that keys and timestamps show in full. */
+const MAX_CHARACTER_COUNT = 36;
+const MAX_COLUMN_WIDTH_RATIO = 0.85;
+const MAX_PINNED_WIDTH_RATIO = 0.4;
+/** Absorbs rounding to device pixels, which would otherwise replace the last characters with an ellipsis. */
+const ROUNDING_ALLOWANCE = 2;
+/** CJK, Hangul and full-width forms. An emoji already counts twice, as a surrogate pair. */
+const WIDE_CHARACTER_PATTERN = /[\u1100-\u115f\u2e80-\ud7a3\uf900-\ufaff\uff00-\uff60]/g;
+/** The length of the longest placeholder, "empty". */
+const PLACEHOLDER_LENGTH = 5;
+
+export interface GridLayout {
+  rowHeight: number;
+  headerHeight: number;
+  /** The left edge of each column, followed by the right edge of the last one. */
+  columnEdges: number[];
+  /** 1 when the first column stays in view during horizontal scrolling, otherwise 0. */
+  pinnedCount: number;
+}
+
+interface GridLayoutOptions {
+  viewportWidth: number;
+  fontScale: number;
+  isSortable: boolean;
+}
+
+function countCharacterCells(text: string): number {
+  const prefix = text.slice(0, MAX_CHARACTER_COUNT);
+  return prefix.length + (prefix.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
+}
+
+function findLongestText(rows: GridCell[][], columnIndex: number): string {
+  let longestText = '';
+  for (let rowIndex = 0; rowIndex < rows.length && longestText.length < MAX_CHARACTER_COUNT; rowIndex += 1) {
+    const text = rows[rowIndex]![columnIndex]?.text;
+    if (text && text.length > longestText.length) {
+      longestText = text;
+    }
+  }
+  return longestText;
+}
+
+function measureColumn(column: GridColumn, longestText: string, options: GridLayoutOptions): number {
+  const iconCount = [column.isPrimaryKey, column.isForeignKey, options.isSortable].filter(Boolean).length;
+  const nameWidth = countCharacterCells(column.name) * NAME_CHARACTER_WIDTH;
+  const typeWidth = countCharacterCells(column.typeName ?? '') * TYPE_CHARACTER_WIDTH;
+  const characterCount = Math.max(PLACEHOLDER_LENGTH, countCharacterCells(longestText));
+  const contentWidth = Math.max(
+    nameWidth + iconCount * (HEADER_ICON_SIZE + HEADER_ICON_GAP),
+    typeWidth,
+    Math.min(MAX_CHARACTER_COUNT, characterCount) * CELL_CHARACTER_WIDTH,
+  );
+  const width = contentWidth * options.fontScale + 2 * CELL_PADDING + ROUNDING_ALLOWANCE;
+  return Math.ceil(Math.max(MIN_COLUMN_WIDTH, Math.min(width, options.viewportWidth * MAX_COLUMN_WIDTH_RATIO)));
+}
+
+/** Sizes each column to its content. Columns that leave spare width share it. */
+export function computeGridLayout(
+  columns: GridColumn[],
+  rows: GridCell[][],
+  options: GridLayoutOptions,
+): GridLayout {
+  const { viewportWidth, fontScale } = options;
+  const widths = columns.map((column, index) => measureColumn(column, findLongestText(rows, index), options));
+  const totalWidth = widths.reduce((sum, width) => sum + width, 0);
+  const extraWidth = Math.max(0, viewportWidth - totalWidth) / widths.length;
+  const columnEdges = [0];
+  widths.forEach((width, index) => columnEdges.push(columnEdges[index]! + width + extraWidth));
+  const isPinned = totalWidth > viewportWidth && widths[0]! <= viewportWidth * MAX_PINNED_WIDTH_RATIO;
+  return {
+    rowHeight: Math.ceil(Math.max(ROW_HEIGHT, 18 * fontScale + 20)),
+    headerHeight: Math.ceil(Math.max(HEADER_HEIGHT, 36 * fontScale + 12)),
+    columnEdges,
+    pinnedCount: isPinned ? 1 : 0,
+  };
+}
