@@ -1,0 +1,121 @@
+import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { createThemedStyles } from '../../theme/theme';
+import { radius, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconBox } from './IconBox';
+
+interface ConfirmOptions {
+  title: string;
+  message?: string;
+  /** Shown below the message, such as the SQL in question. */
+  detail?: ReactNode;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+
+const ConfirmContext = createContext<Confirm | null>(null);
+
+/** Returns a function that opens the themed dialog and resolves with whether the user confirmed. */
+export function useConfirm(): Confirm {
+  const confirm = useContext(ConfirmContext);
+  if (!confirm) {
+    throw new Error('useConfirm requires an OverlayProvider ancestor.');
+  }
+  return confirm;
+}
+
+export function ConfirmProvider({ children }: { children: ReactNode }) {
+  const [options, setOptions] = useState<ConfirmOptions | null>(null);
+  const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
+
+  const confirm = useCallback<Confirm>(nextOptions => {
+    // A second request cancels the first, so a double tap cannot run an action twice.
+    resolveRef.current?.(false);
+    Keyboard.dismiss();
+    setOptions(nextOptions);
+    return new Promise(resolve => {
+      resolveRef.current = resolve;
+    });
+  }, []);
+
+  function handleAnswer(isConfirmed: boolean) {
+    setOptions(null);
+    resolveRef.current?.(isConfirmed);
+  }
+
+  // The inner host holds the sheets, which need this context and must stay below the dialog.
+  return (
+    <ConfirmContext value={confirm}>
+      <Portal.Host>{children}</Portal.Host>
+      {options && <ConfirmDialog options={options} onAnswer={handleAnswer} />}
+    </ConfirmContext>
+  );
+}
+
+function ConfirmDialog({
+  options,
+  onAnswer,
+}: {
+  options: ConfirmOptions;
+  onAnswer: (isConfirmed: boolean) => void;
+}) {
+  const styles = useStyles();
+  const { title, message, detail, confirmLabel, cancelLabel = 'Cancel', isDestructive = false } = options;
+  return (
+    <Modal
+      visible
+      onDismiss={() => onAnswer(false)}
+      overlayAccessibilityLabel="Dismiss"
+      style={styles.overlay}
+      contentContainerStyle={styles.surface}
+    >
+      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.texts}>
+          {isDestructive && <IconBox icon="alert-outline" tone="danger" size={48} />}
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {message ? <AppText color="secondaryText">{message}</AppText> : null}
+          {detail}
+        </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            label={cancelLabel}
+            variant="outlined"
+            onPress={() => onAnswer(false)}
+            style={styles.button}
+          />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'filled'}
+            onPress={() => onAnswer(true)}
+            style={styles.button}
+          />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  overlay: { alignItems: 'center', padding: spacing.xl },
+  surface: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+  },
+  dialog: { flexShrink: 1, gap: spacing.xl, padding: spacing.xl },
+  texts: { gap: spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: 110, maxWidth: '100%' },
+}));
