@@ -20,7 +20,7 @@ function collectChain(root: Session, waitersByPid: Map<number, Session[]>): Rank
   const chain: RankedSession[] = [{ ...root, blockedCount: 0, blocker: null }];
   const visitedPids = new Set([root.pid]);
   for (let index = 0; index < chain.length; index++) {
-    const blocker = chain[index];
+    const blocker = chain[index]!;
     for (const waiter of waitersByPid.get(blocker.pid) ?? []) {
       if (!visitedPids.has(waiter.pid)) {
         visitedPids.add(waiter.pid);
@@ -28,7 +28,7 @@ function collectChain(root: Session, waitersByPid: Map<number, Session[]>): Rank
       }
     }
   }
-  chain[0].blockedCount = chain.length - 1;
+  chain[0]!.blockedCount = chain.length - 1;
   return chain;
 }
 
