@@ -32,11 +32,20 @@ const STEPS: TimeStep[] = (Object.keys(UNITS) as TimeUnit[]).flatMap(unit =>
 
 const LABEL_GAP_CHARACTERS = 2;
 
+/** A step below one day also labels midnights with the day. */
+function getMaxLabelLength(unit: TimeUnit, usesWeekdays: boolean): number {
+  const dayLength = (usesWeekdays ? 'ddd' : UNITS.day.template).length;
+  if (unit === 'day') {
+    return dayLength;
+  }
+  const { durationMs, template } = UNITS[unit];
+  return durationMs < DAY_MS ? Math.max(template.length, dayLength) : template.length;
+}
+
 function chooseStep(spanMs: number, { characterCapacity, usesWeekdays }: TimeTickOptions): TimeStep {
   const fittingStep = STEPS.find(({ unit, count }) => {
-    const labelLength = unit === 'day' && usesWeekdays ? 'ddd'.length : UNITS[unit].template.length;
     const tickCount = spanMs / (count * UNITS[unit].durationMs);
-    return tickCount * (labelLength + LABEL_GAP_CHARACTERS) <= characterCapacity;
+    return tickCount * (getMaxLabelLength(unit, usesWeekdays) + LABEL_GAP_CHARACTERS) <= characterCapacity;
   });
   return fittingStep ?? STEPS.at(-1)!;
 }
@@ -57,7 +66,9 @@ export function createTimeTicks(extent: Extent, options: TimeTickOptions): Tick[
   const { unit, count } = chooseStep(extent.max - extent.min, options);
   const lastBoundary = dayjs(extent.max).startOf(unit);
   const ticks: Tick[] = [];
-  for (let offset = 0, time = lastBoundary; time.valueOf() >= extent.min; ) {
+  let offset = 0;
+  let time = lastBoundary;
+  while (time.valueOf() >= extent.min) {
     // Months differ in length, so days are counted back from the last one instead of from the 1st.
     const ordinal = unit === 'day' ? offset : time.get(unit);
     if (ordinal % count === 0) {
