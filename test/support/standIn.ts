@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Client } from 'pg';
+import { seedShop, SHOP_SNIPPETS } from '../../dev/seed/shop';
+import { seedShopFiles } from '../../dev/seed/shopFiles';
 import { createStandInClient } from '../../dev/standIn/client';
 import {
   openConnection,
@@ -10,6 +12,7 @@ import {
 import { createDatabase, dropDatabase } from '../../dev/standIn/database/databases';
 import { getProjectRef } from '../../dev/standIn/projects';
 import { startServer } from '../../dev/standIn/server';
+import { createBucket, type BucketInput } from '../../dev/standIn/storage/buckets';
 import type { LoggedRequest } from '../../dev/standIn/types';
 
 export type SqlRequest = LoggedRequest & { body: { query: string; parameters?: unknown[] } };
@@ -45,6 +48,7 @@ export async function startStandIn() {
       query: (text: string, parameters?: unknown[]) => queryDatabase(owner, text, parameters),
       queryAsSuperuser: (text: string, parameters?: unknown[]) =>
         queryDatabase({ databaseName }, text, parameters),
+      createBucket: (bucket: BucketInput) => withConnection(owner, session => createBucket(session, bucket)),
       /** Opens a session that stays open, for example to hold a lock. `stop` closes it. */
       connect: async (applicationName?: string) => {
         const session = await openConnection({ ...owner, applicationName });
@@ -54,9 +58,23 @@ export async function startStandIn() {
     };
   }
 
+  /** Creates a small copy of the demo shop: by default 60 customers and 240 orders, without buckets. */
+  async function createShopProject({ name = 'shop', customerCount = 60, hasFiles = false } = {}) {
+    const project = await createProject({ name });
+    await withConnection({ databaseName: project.databaseName, role: OWNER_ROLE }, async session => {
+      await seedShop(session, customerCount);
+      if (hasFiles) {
+        await seedShopFiles(session);
+      }
+    });
+    await client.addSnippets(project.ref, SHOP_SNIPPETS);
+    return project;
+  }
+
   return {
     ...client,
     createProject,
+    createShopProject,
     getRequests: server.getRequests,
     getSqlRequests: () =>
       server
