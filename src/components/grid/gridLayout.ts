@@ -1,18 +1,19 @@
+import { MIN_TOUCH_SIZE, typography } from '../../theme/tokens';
 import type { GridCell, GridColumn } from '../../types/grid';
 
 export const CELL_PADDING = 12;
-export const CELL_FONT_SIZE = 13;
-export const HEADER_ICON_SIZE = 14;
-export const HEADER_ICON_GAP = 4;
-/** Beyond this scale, a phone would show less than one column. */
-export const MAX_FONT_SCALE = 2;
+export const TYPE_FONT_SIZE = 11;
+export const ICON_SIZE = 14;
+export const ICON_GAP = 4;
+export const ROW_HEIGHT = MIN_TOUCH_SIZE;
+export const HEADER_HEIGHT = 52;
 
-const ROW_HEIGHT = 44;
-const HEADER_HEIGHT = 52;
+/** The scale at which AppText stops growing. */
+const MAX_FONT_SCALE = 2;
 const MIN_COLUMN_WIDTH = 56;
 /** JetBrains Mono advances 0.6 em. */
-const CELL_CHARACTER_WIDTH = 0.6 * CELL_FONT_SIZE;
-const TYPE_CHARACTER_WIDTH = 0.6 * 11;
+const CELL_CHARACTER_WIDTH = 0.6 * typography.mono.fontSize;
+const TYPE_CHARACTER_WIDTH = 0.6 * TYPE_FONT_SIZE;
 /** A little above the mean advance of Poppins Medium at 13 points. */
 const NAME_CHARACTER_WIDTH = 8;
 /** The length of a uuid, so that keys and timestamps show in full. */
@@ -31,8 +32,9 @@ export interface GridLayout {
   headerHeight: number;
   /** The left edge of each column, followed by the right edge of the last one. */
   columnEdges: number[];
-  /** 1 when the first column stays in view during horizontal scrolling, otherwise 0. */
-  pinnedCount: number;
+  totalWidth: number;
+  /** The width of the first column if it stays in view during horizontal scrolling, otherwise 0. */
+  pinnedWidth: number;
 }
 
 interface GridLayoutOptions {
@@ -63,7 +65,7 @@ function measureColumn(column: GridColumn, longestText: string, options: GridLay
   const typeWidth = countCharacterCells(column.typeName ?? '') * TYPE_CHARACTER_WIDTH;
   const characterCount = Math.max(PLACEHOLDER_LENGTH, countCharacterCells(longestText));
   const contentWidth = Math.max(
-    nameWidth + iconCount * (HEADER_ICON_SIZE + HEADER_ICON_GAP),
+    nameWidth + iconCount * (ICON_SIZE + ICON_GAP),
     typeWidth,
     Math.min(MAX_CHARACTER_COUNT, characterCount) * CELL_CHARACTER_WIDTH,
   );
@@ -77,17 +79,30 @@ export function computeGridLayout(
   rows: GridCell[][],
   options: GridLayoutOptions,
 ): GridLayout {
-  const { viewportWidth, fontScale } = options;
-  const widths = columns.map((column, index) => measureColumn(column, findLongestText(rows, index), options));
+  const { viewportWidth } = options;
+  const fontScale = Math.min(options.fontScale, MAX_FONT_SCALE);
+  const widths = columns.map((column, index) => measureColumn(column, findLongestText(rows, index), { ...options, fontScale }));
   const totalWidth = widths.reduce((sum, width) => sum + width, 0);
   const extraWidth = Math.max(0, viewportWidth - totalWidth) / widths.length;
   const columnEdges = [0];
   widths.forEach((width, index) => columnEdges.push(columnEdges[index]! + width + extraWidth));
   const isPinned = totalWidth > viewportWidth && widths[0]! <= viewportWidth * MAX_PINNED_WIDTH_RATIO;
   return {
-    rowHeight: Math.ceil(Math.max(ROW_HEIGHT, 18 * fontScale + 20)),
+    rowHeight: Math.ceil(Math.max(ROW_HEIGHT, 20 * fontScale + 16)),
     headerHeight: Math.ceil(Math.max(HEADER_HEIGHT, 36 * fontScale + 12)),
     columnEdges,
-    pinnedCount: isPinned ? 1 : 0,
+    totalWidth: Math.max(totalWidth, viewportWidth),
+    pinnedWidth: isPinned ? widths[0]! : 0,
   };
+}
+
+/** Returns the position of a column inside a view whose left edge is at the grid offset `originX`. */
+export function getColumnFrame({ columnEdges }: GridLayout, columnIndex: number, originX: number) {
+  const left = columnEdges[columnIndex]!;
+  return { left: left - originX, width: columnEdges[columnIndex + 1]! - left };
+}
+
+/** A numeric key is a name, not a quantity, so it is not aligned for comparison. */
+export function isRightAligned(column: GridColumn): boolean {
+  return column.isNumeric && !column.isPrimaryKey && !column.isForeignKey;
 }

@@ -34,14 +34,14 @@ export function computeRowWindow(
 
 /** Returns the scrolling columns to mount: the visible ones and one more on each side. */
 export function computeColumnWindow(
-  { columnEdges, pinnedCount }: GridLayout,
+  { columnEdges, totalWidth, pinnedWidth }: GridLayout,
   viewportWidth: number,
   scrollX: number,
 ): IndexRange {
   const columnCount = columnEdges.length - 1;
-  const offset = Math.max(0, Math.min(scrollX, columnEdges[columnCount]! - viewportWidth));
-  const leftEdge = offset + columnEdges[pinnedCount]!;
-  const firstVisibleIndex = columnEdges.filter(edge => edge <= leftEdge).length - 1;
+  const offset = Math.max(0, Math.min(scrollX, totalWidth - viewportWidth));
+  const pinnedCount = pinnedWidth > 0 ? 1 : 0;
+  const firstVisibleIndex = columnEdges.filter(edge => edge <= offset + pinnedWidth).length - 1;
   const visibleEnd = columnEdges.filter(edge => edge < offset + viewportWidth).length;
   return { start: Math.max(pinnedCount, firstVisibleIndex - 1), end: Math.min(columnCount, visibleEnd + 1) };
 }
