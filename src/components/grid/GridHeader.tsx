@@ -42,7 +42,9 @@ export function GridHeader({ columns, layout, columnWindow, scrollX, sort, onHea
     <View style={[styles.header, { height: headerHeight }]}>
       {pinnedWidth > 0 && <View style={[styles.pinned, { width: pinnedWidth }]}>{renderCell(0, 0)}</View>}
       <View style={styles.clip}>
-        <Animated.View style={[styles.strip, { width: totalWidth - pinnedWidth, transform: [{ translateX }] }]}>
+        <Animated.View
+          style={[styles.strip, { width: totalWidth - pinnedWidth, transform: [{ translateX }] }]}
+        >
           {listIndexes(columnWindow).map(columnIndex => renderCell(columnIndex, pinnedWidth))}
         </Animated.View>
       </View>

@@ -45,7 +45,12 @@ export function GridHeaderCell({ column, sortDirection, left, width, onPress }: 
       <View style={styles.nameRow}>
         {column.isPrimaryKey && <Icon name="key" size={ICON_SIZE} color="warning" />}
         {column.isForeignKey && <Icon name="link-variant" size={ICON_SIZE} color="accent" />}
-        <AppText variant="label" color={sortDirection ? 'accent' : 'text'} numberOfLines={1} style={styles.name}>
+        <AppText
+          variant="label"
+          color={sortDirection ? 'accent' : 'text'}
+          numberOfLines={1}
+          style={styles.name}
+        >
           {column.name}
         </AppText>
         {sortDirection && (

@@ -16,7 +16,10 @@ export function getCellDisplay({ text }: GridCell): CellDisplay {
   if (text.trim() === '') {
     return { text: text === '' ? 'empty' : 'blank', isPlaceholder: true };
   }
-  const singleLine = text.slice(0, MAX_DISPLAY_LENGTH).replace(/\r\n|[\r\n]/g, '¶').replace(/\t/g, ' ');
+  const singleLine = text
+    .slice(0, MAX_DISPLAY_LENGTH)
+    .replace(/\r\n|[\r\n]/g, '¶')
+    .replace(/\t/g, ' ');
   return { text: singleLine, isPlaceholder: false };
 }
 

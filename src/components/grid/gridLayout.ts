@@ -70,7 +70,9 @@ function measureColumn(column: GridColumn, longestText: string, options: GridLay
     Math.min(MAX_CHARACTER_COUNT, characterCount) * CELL_CHARACTER_WIDTH,
   );
   const width = contentWidth * options.fontScale + 2 * CELL_PADDING + ROUNDING_ALLOWANCE;
-  return Math.ceil(Math.max(MIN_COLUMN_WIDTH, Math.min(width, options.viewportWidth * MAX_COLUMN_WIDTH_RATIO)));
+  return Math.ceil(
+    Math.max(MIN_COLUMN_WIDTH, Math.min(width, options.viewportWidth * MAX_COLUMN_WIDTH_RATIO)),
+  );
 }
 
 /** Sizes each column to its content. Columns that leave spare width share it. */
@@ -81,7 +83,9 @@ export function computeGridLayout(
 ): GridLayout {
   const { viewportWidth } = options;
   const fontScale = Math.min(options.fontScale, MAX_FONT_SCALE);
-  const widths = columns.map((column, index) => measureColumn(column, findLongestText(rows, index), { ...options, fontScale }));
+  const widths = columns.map((column, index) =>
+    measureColumn(column, findLongestText(rows, index), { ...options, fontScale }),
+  );
   const totalWidth = widths.reduce((sum, width) => sum + width, 0);
   const extraWidth = Math.max(0, viewportWidth - totalWidth) / widths.length;
   const columnEdges = [0];

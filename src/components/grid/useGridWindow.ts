@@ -7,7 +7,11 @@ import { computeColumnWindow, computeRowWindow, type RowPosition } from './gridW
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 /** Follows both scroll offsets, and renders again only when the set of mounted rows or columns changes. */
-export function useGridWindow(layout: GridLayout, rowCount: number, viewport: { width: number; height: number }) {
+export function useGridWindow(
+  layout: GridLayout,
+  rowCount: number,
+  viewport: { width: number; height: number },
+) {
   const scrollX = useAnimatedValue(0);
   const [columnOffset, setColumnOffset] = useState(0);
   const [rowPosition, setRowPosition] = useState<RowPosition>({ firstVisibleIndex: 0, isScrollingUp: false });

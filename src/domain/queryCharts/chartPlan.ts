@@ -46,7 +46,9 @@ export function listTimeColumns({ columns }: RelationDetails): Column[] {
 export function listValueColumns({ columns, primaryKey, outgoingKeys }: RelationDetails): Column[] {
   const foreignKeyNames = outgoingKeys.flatMap(key => key.columnPairs.map(pair => pair.sourceColumn));
   const keyNames = new Set([...primaryKey, ...foreignKeyNames]);
-  return columns.filter(({ name, category }) => ['integer', 'decimal'].includes(category) && !keyNames.has(name));
+  return columns.filter(
+    ({ name, category }) => ['integer', 'decimal'].includes(category) && !keyNames.has(name),
+  );
 }
 
 function listValidGroupings(timeColumn: Column | null, window: TimeWindow): Grouping[] {

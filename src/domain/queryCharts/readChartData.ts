@@ -66,7 +66,9 @@ function readSingleValue(columns: ChartColumn[], yColumn: ChartColumn) {
 
   const notes: string[] = [];
   if (rowCount > 1) {
-    notes.push(timeColumn ? `This is the row with the latest “${timeColumn.name}”.` : 'This is the first row.');
+    notes.push(
+      timeColumn ? `This is the row with the latest “${timeColumn.name}”.` : 'This is the first row.',
+    );
   }
   if (rowCount > 0 && y === null) {
     notes.push(`“${yColumn.name}” is ${text ?? 'NULL'}.`);
@@ -92,7 +94,10 @@ export function readChartData(
     return reportMissingColumn(xName);
   }
   if (!yColumn.hasNumbers && yColumn.texts.some(text => text !== null)) {
-    return { data: null, problem: `“${yColumn.name}” does not hold numbers. Edit the chart to pick a column.` };
+    return {
+      data: null,
+      problem: `“${yColumn.name}” does not hold numbers. Edit the chart to pick a column.`,
+    };
   }
 
   const rowCount = yColumn.texts.length;

@@ -34,6 +34,10 @@ export function reserveRequest({ stores }: Runtime, connectionId: string, nowMs:
   if (requestTimes.length >= MAX_REQUESTS_PER_MINUTE) {
     return false;
   }
-  stores.chartRequestLogs.saveRecord({ id: connectionId, connectionId, requestTimes: [...requestTimes, nowMs] });
+  stores.chartRequestLogs.saveRecord({
+    id: connectionId,
+    connectionId,
+    requestTimes: [...requestTimes, nowMs],
+  });
   return true;
 }

@@ -7,7 +7,12 @@ import { createTimeSql, type TimeSql } from './timeSql';
 export const VALUE_ALIASES: Record<Aggregate, string> = { count: 'count', sum: 'total', average: 'average' };
 
 /** Each window includes today. */
-const FIRST_DAY_OFFSETS: Record<Exclude<TimeWindow, 'all'>, number> = { today: 0, '7d': -6, '30d': -29, '90d': -89 };
+const FIRST_DAY_OFFSETS: Record<Exclude<TimeWindow, 'all'>, number> = {
+  today: 0,
+  '7d': -6,
+  '30d': -29,
+  '90d': -89,
+};
 
 function buildAggregate({ aggregate, valueColumn }: ChartPlan): string {
   if (aggregate === 'count') {
@@ -94,6 +99,8 @@ function buildTotalLines(plan: ChartPlan, time: TimeSql | null): string[] {
 export function buildChartSql(plan: ChartPlan, timeZone: string): string {
   const time = plan.timeColumn && createTimeSql(plan.timeColumn, timeZone);
   const lines =
-    time && plan.grouping !== 'total' ? buildBucketedLines(plan, plan.grouping, time) : buildTotalLines(plan, time);
+    time && plan.grouping !== 'total'
+      ? buildBucketedLines(plan, plan.grouping, time)
+      : buildTotalLines(plan, time);
   return `${lines.join('\n')};`;
 }
