@@ -1,6 +1,6 @@
 import { tokenizeSql, type Token } from './tokenizer';
 
-export type HighlightKind = 'plain' | 'keyword' | 'string' | 'number' | 'comment';
+type HighlightKind = 'plain' | 'keyword' | 'string' | 'number' | 'comment';
 
 export interface HighlightSpan {
   kind: HighlightKind;
@@ -26,7 +26,7 @@ function getHighlightKind({ kind, text }: Token): HighlightKind {
 }
 
 /** Returns spans that rejoin to `sql`. Neighbours of one kind are merged, since each span is a native text node. */
-export function highlightSql(sql: string): HighlightSpan[] {
+function highlightSql(sql: string): HighlightSpan[] {
   const spans: HighlightSpan[] = [];
   for (const token of tokenizeSql(sql)) {
     const previousSpan = spans[spans.length - 1];
@@ -38,4 +38,20 @@ export function highlightSql(sql: string): HighlightSpan[] {
     }
   }
   return spans;
+}
+
+/** Returns the spans of each line. Every line but the last keeps its line break. */
+export function highlightSqlLines(sql: string): HighlightSpan[][] {
+  let line: HighlightSpan[] = [];
+  const lines = [line];
+  for (const { kind, text } of highlightSql(sql)) {
+    for (const part of text.match(/[^\n]*\n|[^\n]+/g) ?? []) {
+      line.push({ kind, text: part });
+      if (part.endsWith('\n')) {
+        line = [];
+        lines.push(line);
+      }
+    }
+  }
+  return lines;
 }
