@@ -8,13 +8,13 @@ export type ChartGeometry = Pick<WidgetChart, 'points' | 'baseline' | 'barWidth'
 
 const MAX_POINT_COUNT = 120;
 /** The share of its slot that a bar fills. */
-const BAR_FILL_RATIO = 0.78;
+export const BAR_FILL_RATIO = 0.78;
 const MIN_BAR_WIDTH = 0.005;
 const MAX_BAR_WIDTH = 0.12;
 
 type Scale = (value: number) => number;
 
-function createScale(min: number, max: number): Scale {
+export function createScale(min: number, max: number): Scale {
   return value => (value - min) / (max - min);
 }
 
@@ -31,10 +31,15 @@ function createLineScales(xs: number[], ys: number[]) {
   };
 }
 
-function createBarScales(xs: number[], ys: number[]) {
+/** Returns the x distance that one bar may occupy: the smallest step between the ascending `xs`. */
+export function getSlotWidth(xs: number[]): number {
   const steps = xs.slice(1).map((x, index) => x - xs[index]!);
   const positiveSteps = steps.filter(step => step > 0);
-  const slotWidth = positiveSteps.length > 0 ? Math.min(...positiveSteps) : 1;
+  return positiveSteps.length > 0 ? Math.min(...positiveSteps) : 1;
+}
+
+function createBarScales(xs: number[], ys: number[]) {
+  const slotWidth = getSlotWidth(xs);
   const [minX, maxX] = [Math.min(...xs) - slotWidth / 2, Math.max(...xs) + slotWidth / 2];
   const [minY, maxY] = [Math.min(0, ...ys), Math.max(0, ...ys)];
   const scaleY: Scale = minY === maxY ? () => 0 : createScale(minY, maxY);

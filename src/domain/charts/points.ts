@@ -2,7 +2,7 @@ import type { SeriesPoint } from '../../types/chart';
 
 export type DrawnPoint = SeriesPoint & { y: number };
 
-export function isDrawnPoint(point: SeriesPoint): point is DrawnPoint {
+export function isDrawnPoint<Point extends SeriesPoint>(point: Point): point is Point & DrawnPoint {
   return point.y !== null;
 }
 

@@ -6,7 +6,7 @@ import { computeAverage, computeStatistics, type Statistics } from './statistics
 
 const SPARKLINE_SAMPLE_COUNT = 24;
 
-/** At two points per bucket, about one point per horizontal point of a phone's chart. */
+/** Two points per bucket roughly fill a phone's width. A multiple of Chart Detail's 48 bar slots. */
 const RANGE_BUCKET_COUNT = 144;
 
 /** Every `maxGapMs` exceeds 15 minutes, so that background samples join into a line. */
