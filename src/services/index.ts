@@ -18,6 +18,8 @@ export interface Clipboard {
 export interface Endpoints {
   managementApiUrl: string;
   getProjectApiUrl(projectRef: string): string;
+  /** Sent with every request. The platform refuses a secret key whose User-Agent looks like a browser's. */
+  defaultHeaders: Record<string, string>;
 }
 
 /** The app's contact with the device. An entry point creates the implementations. */

@@ -6,6 +6,10 @@ declare class TextDecoder {
 }
 
 declare function atob(base64: string): string;
+declare function btoa(binaryText: string): string;
+
+/** Installed by react-native-get-random-values. */
+declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
 
 declare module '*.ttf' {
   const asset: number;

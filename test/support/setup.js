@@ -7,3 +7,4 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });

@@ -1,0 +1,1 @@
+export function mountPanel(_rootElement: HTMLElement): void {}

@@ -1,0 +1,5 @@
+import 'react-native-get-random-values';
+import { registerApp } from './src/registerApp';
+import { createNativeServices } from './src/services/native/createNativeServices';
+
+registerApp(createNativeServices());

@@ -1,0 +1,3 @@
+export function StorageNavigator() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TablesNavigator() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ChartBuilderScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AddConnectionScreen() {
+  return null;
+}

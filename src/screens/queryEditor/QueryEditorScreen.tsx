@@ -1,0 +1,3 @@
+export function QueryEditorScreen() {
+  return null;
+}

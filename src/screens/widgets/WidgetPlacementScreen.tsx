@@ -1,0 +1,3 @@
+export function WidgetPlacementScreen() {
+  return null;
+}

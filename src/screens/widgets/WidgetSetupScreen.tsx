@@ -1,0 +1,3 @@
+export function WidgetSetupScreen() {
+  return null;
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import type { RecordDefinition } from '../recordFormat';
+
+const queryDraftSchema = z.object({
+  id: z.string(),
+  connectionId: z.string(),
+  name: z.string(),
+  sql: z.string(),
+});
+
+export type QueryDraft = z.infer<typeof queryDraftSchema>;
+
+export const queryDraftDefinition: RecordDefinition<QueryDraft> = {
+  name: 'queryDrafts',
+  schema: queryDraftSchema,
+};

@@ -1,0 +1,3 @@
+export type StorageStackParams = {
+  Buckets: undefined;
+};

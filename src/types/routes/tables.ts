@@ -1,0 +1,4 @@
+export type TablesStackParams = {
+  Schemas: undefined;
+  TableBrowser: { schema: string; table: string };
+};
