@@ -1,5 +1,5 @@
 /** The schemas that Supabase's own dashboard and CLI treat as managed. */
-const PLATFORM_SCHEMAS = new Set([
+export const PLATFORM_SCHEMAS = new Set([
   '_analytics',
   '_realtime',
   '_supavisor',
@@ -30,7 +30,7 @@ const PLATFORM_SCHEMAS = new Set([
   'vault',
 ]);
 
-const SYSTEM_SCHEMA_PREFIX_PATTERN = /^(pg_|_?timescaledb_)/;
+export const SYSTEM_SCHEMA_PREFIX_PATTERN = /^(pg_|_?timescaledb_)/;
 
 export function isSystemSchema(schemaName: string): boolean {
   return PLATFORM_SCHEMAS.has(schemaName) || SYSTEM_SCHEMA_PREFIX_PATTERN.test(schemaName);
