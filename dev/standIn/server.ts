@@ -11,6 +11,7 @@ import { createRequestLog } from './requestLog';
 import { createControlRoutes } from './routes/controlRoutes';
 import { createProjectRoutes } from './routes/projectRoutes';
 import { createSnippetRoutes } from './routes/snippetRoutes';
+import { createStorageRoutes } from './routes/storageRoutes';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -44,6 +45,7 @@ export async function startServer({ port, databasePrefix, restoreDurationMs }: S
   app.use('/v1', authenticateToken);
   app.use('/v1/projects', createProjectRoutes(registry, restoreDurationMs));
   app.use('/v1/snippets', createSnippetRoutes(registry));
+  app.use('/projects/:ref/storage/v1', createStorageRoutes(registry));
   app.use(request => {
     throw new HttpError(404, { message: `Cannot ${request.method} ${request.path}` });
   });
