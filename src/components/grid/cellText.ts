@@ -23,7 +23,7 @@ export function getCellDisplay({ text }: GridCell): CellDisplay {
   return { text: singleLine, isPlaceholder: false };
 }
 
-function getSpokenValue({ text, isTruncated }: GridCell): string {
+export function getSpokenValue({ text, isTruncated }: GridCell): string {
   if (text === null) {
     return 'no value (NULL)';
   }
