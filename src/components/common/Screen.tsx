@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
@@ -47,9 +47,9 @@ export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: 
 }
 
 /** Holds a screen's main action below its scrolling body and above the keyboard. */
-export function ScreenFooter({ children }: { children: ReactNode }) {
+export function ScreenFooter({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
   const styles = useStyles();
-  return <View style={styles.footer}>{children}</View>;
+  return <View style={[styles.footer, style]}>{children}</View>;
 }
 
 const useStyles = createThemedStyles(colors => ({
