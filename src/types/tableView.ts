@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { RelationName } from './catalog';
+import { relationDetailsSchema, type RelationName } from './catalog';
 import { filterSchema, type Filter } from './filter';
 import type { GridCell } from './grid';
 
@@ -11,19 +11,21 @@ export const tableViewSchema = z.object({
   page: z.number().int().nonnegative(),
 });
 
-export const rowTotalSchema = z.object({
-  count: z.number(),
-  precision: z.enum(['exact', 'estimate', 'lowerBound']),
+export const tablePageSchema = z.object({
+  relation: relationDetailsSchema,
+  view: tableViewSchema,
+  /** Cells are in the order of `relation.columns`. */
+  rows: z.array(z.array(z.object({ text: z.string().nullable(), isTruncated: z.boolean() }))),
+  durationMs: z.number(),
 });
 
 export type TableView = z.infer<typeof tableViewSchema>;
 export type SortDirection = TableView['sortDir'];
-export type RowTotal = z.infer<typeof rowTotalSchema>;
+export type TablePage = z.infer<typeof tablePageSchema>;
 
-export interface TablePage {
-  /** Cells are in the order of the relation's columns. */
-  rows: GridCell[][];
-  durationMs: number;
+export interface RowTotal {
+  count: number;
+  precision: 'exact' | 'estimate' | 'lowerBound';
 }
 
 export type RecordLocator =

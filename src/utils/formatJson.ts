@@ -7,6 +7,7 @@ export type JsonLine = JsonToken[];
 
 /** A string, which may lack its closing quote; a punctuation mark; or any other run of characters. */
 const LEXEME_PATTERN = /"[^"\\]*(?:\\[\s\S]?[^"\\]*)*"?|[{}[\],:]|[^\s"{}[\],:]+/g;
+const TOKEN_CHUNK_PATTERN = /[\s\S]{1,1000}/gu;
 const NUMBER_PATTERN = /^-?\d/;
 const LITERALS = ['true', 'false', 'null'];
 const MAX_INLINE_LENGTH = 32;
@@ -90,4 +91,22 @@ export function formatJsonLines(text: string): JsonLine[] {
     previous = lexeme;
   });
   return lines;
+}
+
+/** Continues each token of more than 1,000 code points on further lines. iOS cannot draw a very tall text. */
+export function splitLongTokens(lines: JsonLine[]): JsonLine[] {
+  return lines.flatMap(line => {
+    let currentLine: JsonLine = [];
+    const splitLines = [currentLine];
+    for (const { kind, text } of line) {
+      text.match(TOKEN_CHUNK_PATTERN)?.forEach((chunk, index) => {
+        if (index > 0) {
+          currentLine = [];
+          splitLines.push(currentLine);
+        }
+        currentLine.push({ kind, text: chunk });
+      });
+    }
+    return splitLines;
+  });
 }

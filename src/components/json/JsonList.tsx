@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { formatJsonLines } from '../../utils/formatJson';
+import { formatJsonLines, splitLongTokens } from '../../utils/formatJson';
 import { JsonLinesText } from './JsonText';
 
 /** Indented, highlighted JSON that mounts only the visible lines. It needs a parent with a bounded height. */
 export function JsonList({ text }: { text: string }) {
-  const lines = useMemo(() => formatJsonLines(text), [text]);
+  const lines = useMemo(() => splitLongTokens(formatJsonLines(text)), [text]);
   return (
     <FlashList
       data={lines}

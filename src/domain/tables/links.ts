@@ -1,6 +1,6 @@
 import type { ForeignKey, RelationDetails } from '../../types/catalog';
 import type { Filter } from '../../types/filter';
-import type { GridCell } from '../../types/grid';
+import type { CellText, GridCell } from '../../types/grid';
 import type { RecordReference, TableView } from '../../types/tableView';
 
 export interface IncomingLink {
@@ -11,6 +11,14 @@ export interface IncomingLink {
   targetFilters: Filter[];
 }
 
+export function findCellText(
+  relation: RelationDetails,
+  cells: GridCell[],
+  columnName: string | undefined,
+): CellText {
+  return cells[relation.columns.findIndex(column => column.name === columnName)]?.text ?? null;
+}
+
 /** Returns equality filters on `filterColumns` with the row's values of `valueColumns`, or null if one is NULL. */
 function createKeyFilters(
   relation: RelationDetails,
@@ -19,8 +27,8 @@ function createKeyFilters(
   filterColumns = valueColumns,
 ): Filter[] | null {
   const filters = filterColumns.flatMap((column, index): Filter[] => {
-    const value = cells[relation.columns.findIndex(({ name }) => name === valueColumns[index])]?.text;
-    return typeof value === 'string' ? [{ column, op: 'eq', value }] : [];
+    const value = findCellText(relation, cells, valueColumns[index]);
+    return value === null ? [] : [{ column, op: 'eq', value }];
   });
   return filters.length === filterColumns.length ? filters : null;
 }
@@ -75,7 +83,7 @@ export function listIncomingLinks(relation: RelationDetails, cells: GridCell[]):
 }
 
 /** Returns the filters that select the row by its key, or null when the relation has no key. */
-export function createRowKeyFilters(relation: RelationDetails, cells: GridCell[]): Filter[] | null {
+function createRowKeyFilters(relation: RelationDetails, cells: GridCell[]): Filter[] | null {
   return relation.rowKey.length > 0 ? createKeyFilters(relation, cells, relation.rowKey) : null;
 }
 

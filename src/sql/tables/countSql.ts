@@ -16,7 +16,7 @@ function buildBoundedCount(rowSource: string, maxCount: number): string {
 export function buildRowCountStatement(relation: RelationDetails, filters: Filter[]): SqlStatement {
   const { parameters, bindValue } = createParameterList();
   const count = buildBoundedCount(buildRowSource(relation, filters, bindValue), MAX_ROW_COUNT);
-  return { query: `select json_build_array(${count}) as counts`, parameters };
+  return { query: `select ${count}::int as count`, parameters };
 }
 
 /** Counts, per link, the rows that reference the row of `relation` that `targetFilters` select. */

@@ -1,16 +1,15 @@
 import { z } from 'zod';
+import { tableViewSchema } from '../../types/tableView';
 import type { RecordDefinition } from '../recordFormat';
 
-const tableViewStateSchema = z.object({
+const tableViewStateSchema = tableViewSchema.extend({
   id: z.string(),
   connectionId: z.string(),
   schema: z.string(),
   table: z.string(),
 });
 
-export type TableViewState = z.infer<typeof tableViewStateSchema>;
-
-export const tableViewStateDefinition: RecordDefinition<TableViewState> = {
+export const tableViewStateDefinition: RecordDefinition<z.infer<typeof tableViewStateSchema>> = {
   name: 'tableViewStates',
   schema: tableViewStateSchema,
 };
