@@ -37,13 +37,13 @@ function getQueryOffset(query: string, lineNumber: number, columnIndex: number):
   return Array.from(query).slice(0, codePointIndex).join('').length;
 }
 
-/** Maps an error's LINE number and caret column to the user's SQL. Line 0 means the end of the input. */
+/** Maps an error's LINE number and caret column to the user's SQL. */
 export function getSourcePosition(
   { query, insertions }: WrappedSql,
   lineNumber: number,
   columnIndex: number,
 ): SourcePosition {
-  let offset = lineNumber === 0 ? query.length : getQueryOffset(query, lineNumber, columnIndex);
+  let offset = getQueryOffset(query, lineNumber, columnIndex);
   for (const insertion of insertions) {
     if (offset < insertion.offset) {
       break;

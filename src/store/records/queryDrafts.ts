@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { RecordDefinition } from '../recordFormat';
 
 const queryDraftSchema = z.object({
+  /** The saved query's id, or `new-<connectionId>` for a query that was never saved. */
   id: z.string(),
   connectionId: z.string(),
   name: z.string(),
