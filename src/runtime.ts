@@ -5,6 +5,7 @@ import { createManagementApi } from './networking/managementApi';
 import type { Services } from './services';
 import { openKeyValueStore } from './store/openKeyValueStore';
 import { createQuarantine } from './store/quarantine';
+import { createRefreshStatusStore } from './store/refreshStatusStore';
 import { createSampleStore } from './store/sampleStore';
 import { createSessionStore } from './store/sessionStore';
 import { createStores } from './store/stores';
@@ -39,6 +40,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     }),
     sampleStore: createSampleStore(keyValueStore, quarantine.addKey),
     session,
+    refreshStatuses: createRefreshStatusStore(),
     queryClient: createQueryClient(),
     managementApi: createManagementApi(services.endpoints),
     requestTracker: createRequestTracker(),

@@ -4,6 +4,7 @@ import type { ManagementApi } from '../networking/managementApi';
 import type { Services } from '../services';
 import type { KeyValueStore } from '../services/storage';
 import type { Quarantine } from '../store/quarantine';
+import type { RefreshStatusStore } from '../store/refreshStatusStore';
 import type { SampleStore } from '../store/sampleStore';
 import type { SessionStore } from '../store/sessionStore';
 import type { Stores } from '../store/stores';
@@ -18,6 +19,7 @@ export interface Runtime {
   stores: Stores;
   sampleStore: SampleStore;
   session: SessionStore;
+  refreshStatuses: RefreshStatusStore;
   queryClient: QueryClient;
   managementApi: ManagementApi;
   requestTracker: RequestTracker;

@@ -1,3 +1,67 @@
+import { useState } from 'react';
+import { IconButton } from '../../components/common/IconButton';
+import { PullToRefresh } from '../../components/common/PullToRefresh';
+import { Screen, ScreenScrollView } from '../../components/common/Screen';
+import { ConnectionBanner } from '../../components/connections/ConnectionBanner';
+import { HomeHeader } from '../../components/connections/HomeHeader';
+import { LoadErrorState } from '../../components/connections/LoadErrorState';
+import { DashboardCards } from './DashboardCards';
+import { DashboardSkeleton } from './DashboardSkeleton';
+import { HomeMenu } from './HomeMenu';
+import { LiveToggle } from './LiveToggle';
+import { RefreshButton } from './RefreshButton';
+import { RefreshErrorBanner } from './RefreshErrorBanner';
+import { useHome } from './useHome';
+import { useHomeNavigation } from './useHomeNavigation';
+
 export function HomeScreen() {
-  return null;
+  const { connectionId, updatedAt, problem, error, refresh, pollIntervalMs, isPolling } = useHome();
+  const { openChartBuilder } = useHomeNavigation(connectionId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isOffline = problem === 'offline';
+
+  function renderContent() {
+    if (updatedAt === null) {
+      const hasFailed = error !== null || problem !== null;
+      return hasFailed ? (
+        <LoadErrorState subject="metrics" error={error} onRetry={refresh} />
+      ) : (
+        <DashboardSkeleton />
+      );
+    }
+    return (
+      <>
+        {problem === null && <RefreshErrorBanner error={error} onRetry={refresh} />}
+        <DashboardCards
+          key={connectionId}
+          connectionId={connectionId}
+          leadControl={<LiveToggle problem={problem} pollIntervalMs={pollIntervalMs} />}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <HomeHeader
+        updatedAt={updatedAt}
+        actions={
+          <>
+            <RefreshButton key={connectionId} disabled={isOffline} onRefresh={refresh} />
+            <IconButton icon="plus" label="Add chart" onPress={openChartBuilder} />
+            <IconButton
+              icon="dots-horizontal"
+              label="Dashboard options"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
+        }
+      />
+      <ScreenScrollView refreshControl={<PullToRefresh disabled={isOffline} onRefresh={refresh} />}>
+        <ConnectionBanner isScreenPolling={isPolling} />
+        {renderContent()}
+      </ScreenScrollView>
+      <HomeMenu connectionId={connectionId} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+    </Screen>
+  );
 }

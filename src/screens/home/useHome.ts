@@ -1,0 +1,17 @@
+import { useConnectionProblem } from '../../hooks/useConnectionProblem';
+import { useActiveConnection } from '../../hooks/useConnections';
+import { useDashboardPolling } from '../../hooks/useDashboardPolling';
+import { useRecord } from '../../hooks/useRecords';
+import { useRuntime } from '../../hooks/useRuntime';
+
+export function useHome() {
+  const connectionId = useActiveConnection().id;
+  const snapshot = useRecord(useRuntime().stores.metricSnapshots, connectionId);
+  return {
+    connectionId,
+    /** Null until the metrics have loaded once. */
+    updatedAt: snapshot?.updatedAt ?? null,
+    problem: useConnectionProblem(),
+    ...useDashboardPolling(connectionId),
+  };
+}
