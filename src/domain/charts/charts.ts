@@ -16,10 +16,7 @@ export function getChart(runtime: Runtime, connectionId: string, chartId: string
   if (!getConnection(runtime, connectionId)) {
     return null;
   }
-  return (
-    getMetricChart(runtime, connectionId, chartId) ??
-    null
-  );
+  return getMetricChart(runtime, connectionId, chartId) ?? null;
 }
 
 /** Returns values of which at least one changes identity whenever a chart can have changed. */

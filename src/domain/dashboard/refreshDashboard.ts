@@ -57,7 +57,5 @@ export async function refreshDashboard(
     exclusiveTasks.run(`apiUsage/${connectionId}`, () =>
       refreshApiUsage(runtime, connectionId, options.signal),
     ),
-    exclusiveTasks.run(`queryCharts/${connectionId}`, () =>
-    ),
   ]);
 }
