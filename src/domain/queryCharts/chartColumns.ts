@@ -1,8 +1,8 @@
+import { isNumericTypeName } from '../../sql/typeNames';
 import type { Series } from '../../types/chart';
 import type { CellText, QueryResult } from '../../types/grid';
 import { parseNumber, parseTime } from './cellValues';
 
-const NUMBER_TYPE_PATTERN = /^(smallint|integer|bigint|numeric|real|double precision|money)$/;
 const TIME_TYPE_PATTERN = /^(date$|timestamp)/;
 const TEXT_TYPE_PATTERN = /^(text|character)/;
 
@@ -37,7 +37,7 @@ function matchesEveryValue(texts: CellText[], isMatch: (text: string) => boolean
 
 /** The values decide where the type cannot: domains, `->>` and to_char() all hide what they hold. */
 function classifyColumn(typeName: string, texts: CellText[]): Pick<ChartColumn, 'xKind' | 'hasNumbers'> {
-  if (NUMBER_TYPE_PATTERN.test(typeName)) {
+  if (isNumericTypeName(typeName)) {
     return { xKind: 'number', hasNumbers: true };
   }
   if (TIME_TYPE_PATTERN.test(typeName) || matchesEveryValue(texts, text => parseTime(text) !== null)) {

@@ -2,6 +2,7 @@ import { VALUE_ALIASES } from '../../sql/chartBuilder/chartSql';
 import type { Column, RelationDetails } from '../../types/catalog';
 import type { ChartPlan, Grouping, TimeWindow } from '../../types/chartPlan';
 import type { Filter } from '../../types/filter';
+import { fitQueryName } from '../queries/queryForm';
 import type { ChartAxes } from './suggestSettings';
 
 /** Each leaves more than one bucket and, for a bounded window, fewer than the row cap. The first is the default. */
@@ -12,7 +13,6 @@ const GROUPINGS: Record<TimeWindow, Grouping[]> = {
   '90d': ['week', 'day', 'month', 'total'],
   all: ['month', 'day', 'week', 'total'],
 };
-const GROUPING_ORDER: Grouping[] = ['hour', 'day', 'week', 'month', 'total'];
 const TOTAL_TITLE_SUFFIXES: Record<TimeWindow, string> = {
   today: ' today',
   '7d': ', last 7 days',
@@ -20,7 +20,6 @@ const TOTAL_TITLE_SUFFIXES: Record<TimeWindow, string> = {
   '90d': ', last 90 days',
   all: ', all time',
 };
-const MAX_TITLE_LENGTH = 60;
 
 /** What the user has picked. A choice that the table or the other choices rule out is replaced, not forgotten. */
 export interface PlanChoices extends Pick<ChartPlan, 'aggregate' | 'window' | 'grouping'> {
@@ -51,16 +50,11 @@ export function listValueColumns({ columns, primaryKey, outgoingKeys }: Relation
   );
 }
 
-function listValidGroupings(timeColumn: Column | null, window: TimeWindow): Grouping[] {
+export function listGroupings({ timeColumn, window }: Pick<ChartPlan, 'timeColumn' | 'window'>): Grouping[] {
   if (!timeColumn) {
     return ['total'];
   }
   return GROUPINGS[window].filter(grouping => grouping !== 'hour' || timeColumn.category !== 'date');
-}
-
-export function listGroupings({ timeColumn, window }: ChartPlan): Grouping[] {
-  const groupings = listValidGroupings(timeColumn, window);
-  return GROUPING_ORDER.filter(grouping => groupings.includes(grouping));
 }
 
 function pickColumn(columns: Column[], chosenName: string | null, likelyName: RegExp): Column | null {
@@ -74,7 +68,7 @@ export function createChartPlan(relation: RelationDetails, choices: PlanChoices)
   const timeColumn = pickColumn(listTimeColumns(relation), choices.timeColumnName, /^(created|inserted)/i);
   const aggregate = valueColumn ? choices.aggregate : 'count';
   const window = timeColumn ? choices.window : 'all';
-  const groupings = listValidGroupings(timeColumn, window);
+  const groupings = listGroupings({ timeColumn, window });
   return {
     relation,
     aggregate,
@@ -91,8 +85,7 @@ export function suggestPlanTitle({ relation, aggregate, valueColumn, window, gro
   const measure = valueColumn ? `${relation.name} ${valueColumn.name}` : relation.name;
   const subject = `${aggregate === 'average' ? 'average ' : ''}${measure}`.replaceAll('_', ' ').trim();
   const suffix = grouping === 'total' ? TOTAL_TITLE_SUFFIXES[window] : ` per ${grouping}`;
-  const title = subject.slice(0, MAX_TITLE_LENGTH - suffix.length) + suffix;
-  return title.charAt(0).toUpperCase() + title.slice(1);
+  return fitQueryName(subject.charAt(0).toUpperCase() + subject.slice(1), suffix);
 }
 
 /** Returns the axes for the columns of `buildChartSql(plan)`. */

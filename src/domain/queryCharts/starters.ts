@@ -1,5 +1,7 @@
+import type { QueryChart } from '../../store/records/queryCharts';
 import type { Column } from '../../types/catalog';
 import type { ChartPlan } from '../../types/chartPlan';
+import type { Runtime } from '../runtime';
 
 const CREATED_AT_COLUMN: Column = {
   name: 'created_at',
@@ -37,3 +39,15 @@ export const STARTERS: Starter[] = [
     plan: { ...USER_COUNT_PLAN, window: 'all', grouping: 'total' },
   },
 ];
+
+export function findStarterChart(
+  { stores }: Runtime,
+  connectionId: string,
+  starter: Starter,
+): QueryChart | undefined {
+  return stores.queryCharts
+    .listRecords(connectionId)
+    .find(
+      chart => (chart.title || stores.savedQueries.getRecord(chart.savedQueryId)?.name) === starter.title,
+    );
+}

@@ -8,10 +8,10 @@ export const chartSettingsSchema = z.object({
   xColumn: z.string().nullable(),
   yColumn: z.string(),
   /** Empty when the chart follows the name of its query. */
-  title: z.string().trim().max(60, 'Use at most 60 characters.'),
-  prefix: z.string().trim().max(4, 'At most 4 characters.'),
-  suffix: z.string().trim().max(12, 'At most 12 characters.'),
-  divisor: z.number('Enter a number.').positive('Must be above 0.'),
+  title: z.string().trim().max(60, 'Use 60 characters or fewer'),
+  prefix: z.string().trim().max(4, 'Up to 4 characters'),
+  suffix: z.string().trim().max(12, 'Up to 12 characters'),
+  divisor: z.number('Enter a number').positive('Must be above 0'),
   color: z.enum(['accent', 'blue', 'violet', 'pink', 'warning']),
 });
 

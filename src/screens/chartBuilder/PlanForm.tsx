@@ -1,0 +1,90 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { ScreenFooter, ScreenScrollView } from '../../components/common/Screen';
+import { AppearanceFields } from '../../components/queryCharts/AppearanceFields';
+import { ChartPreview } from '../../components/queryCharts/ChartPreview';
+import { Disclosure } from '../../components/queryCharts/Disclosure';
+import { PendingPreview } from '../../components/queryCharts/PreviewFrame';
+import { useChartForm } from '../../components/queryCharts/useChartForm';
+import { SqlText } from '../../components/sql/SqlText';
+import {
+  createChartPlan,
+  DEFAULT_CHOICES,
+  getPlanAxes,
+  suggestPlanTitle,
+} from '../../domain/queryCharts/chartPlan';
+import { createChartSource } from '../../domain/queryCharts/chartRuns';
+import { readChartData } from '../../domain/queryCharts/readChartData';
+import { createDefaultSettings } from '../../domain/queryCharts/saveQueryChart';
+import { useChartRun } from '../../hooks/useChartRun';
+import { buildChartSql } from '../../sql/chartBuilder/chartSql';
+import type { ChartSettings } from '../../store/records/queryCharts';
+import { spacing } from '../../theme/tokens';
+import type { RelationDetails } from '../../types/catalog';
+import type { Filter } from '../../types/filter';
+import { getTimeZone } from '../../utils/timeZone';
+import { PlanFields } from './PlanFields';
+import { useAddChart } from './useAddChart';
+
+interface PlanFormProps {
+  relation: RelationDetails;
+  initialFilters: Filter[];
+}
+
+export function PlanForm({ relation, initialFilters }: PlanFormProps) {
+  const [choices, setChoices] = useState({ ...DEFAULT_CHOICES, filters: initialFilters });
+  const { plan, axes, sql } = useMemo(() => {
+    const chartPlan = createChartPlan(relation, choices);
+    return { plan: chartPlan, axes: getPlanAxes(chartPlan), sql: buildChartSql(chartPlan, getTimeZone()) };
+  }, [relation, choices]);
+  const state = useChartRun(sql);
+  const run = state.status === 'succeeded' ? state.run : null;
+  const reading = useMemo(() => run && readChartData(createChartSource(run.result), axes), [run, axes]);
+  const { form, previewSettings } = useChartForm(createDefaultSettings(axes));
+  const addChart = useAddChart();
+  const defaultTitle = suggestPlanTitle(plan);
+
+  function saveChart(settings: ChartSettings) {
+    if (run) {
+      addChart(settings.title || defaultTitle, { ...settings, ...axes }, run);
+    }
+  }
+
+  return (
+    <>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        {state.status !== 'succeeded' && <PendingPreview state={state} />}
+        {reading && (
+          <ChartPreview
+            settings={{ ...previewSettings, ...axes }}
+            defaultTitle={defaultTitle}
+            reading={reading}
+          />
+        )}
+        <PlanFields
+          relation={relation}
+          plan={plan}
+          onChange={change => setChoices({ ...choices, ...change })}
+        />
+        <AppearanceFields control={form.control} defaultTitle={defaultTitle} />
+        <Disclosure label="SQL" icon="code-braces">
+          <Card>
+            <SqlText sql={sql} variant="monoSmall" selectable />
+          </Card>
+        </Disclosure>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label="Add to dashboard"
+          disabled={!run || form.formState.isSubmitSuccessful}
+          onPress={form.handleSubmit(saveChart)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg } });

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EmptyState } from '../../components/common/EmptyState';
+import { ScreenScrollView } from '../../components/common/Screen';
+import { Skeleton, SkeletonGroup } from '../../components/common/Skeleton';
+import { LoadErrorState } from '../../components/connections/LoadErrorState';
+import { PendingPreview } from '../../components/queryCharts/PreviewFrame';
+import { useRelationDetails } from '../../hooks/useCatalog';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
+import type { RelationName } from '../../types/catalog';
+import type { Filter } from '../../types/filter';
+import { PlanForm } from './PlanForm';
+
+const SKELETON_STYLE = { gap: spacing.xl, marginTop: spacing.lg };
+
+interface TableChartStepProps {
+  relationName: RelationName;
+  filters: Filter[];
+}
+
+export function TableChartStep({ relationName, filters }: TableChartStepProps) {
+  const navigation = useNavigation();
+  const { data: relation, error, isLoading, refetch } = useRelationDetails(relationName);
+
+  if (relation) {
+    return <PlanForm relation={relation} initialFilters={filters} />;
+  }
+  if (relation === null) {
+    return (
+      <EmptyState
+        icon="table-off"
+        tone="secondaryText"
+        title="Table not found"
+        message="It may have been renamed or dropped."
+        action={{ label: 'Go back', onPress: navigation.goBack }}
+      />
+    );
+  }
+  if (!isLoading) {
+    return <LoadErrorState subject="the table" error={error} onRetry={refetch} />;
+  }
+  return (
+    <ScreenScrollView>
+      <PendingPreview state={{ status: 'running' }} />
+      <SkeletonGroup label="Loading columns" style={SKELETON_STYLE}>
+        {[0, 1, 2].map(index => (
+          <Skeleton key={index} height={MIN_TOUCH_SIZE} borderRadius={radius.pill} />
+        ))}
+      </SkeletonGroup>
+    </ScreenScrollView>
+  );
+}
