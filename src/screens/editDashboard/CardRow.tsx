@@ -1,23 +1,8 @@
 import type { ReactNode } from 'react';
+import { getChartIcon, TABLE_CHART_ICON } from '../../components/charts/chartIcon';
 import type { SheetAction } from '../../components/common/ActionSheet';
-import type { IconName } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import type { DashboardCard } from '../../domain/dashboard/arrangement';
-
-const METRIC_ICONS: Partial<Record<string, IconName>> = {
-  activeConnections: 'lan-connect',
-  dbSize: 'database-outline',
-  cacheHit: 'lightning-bolt-outline',
-  slowQueries: 'timer-sand',
-  apiRequests: 'swap-vertical',
-};
-
-function getCardIcon(card: DashboardCard): IconName {
-  if (card.kind === 'tables') {
-    return 'table-large';
-  }
-  return METRIC_ICONS[card.id] ?? (card.chart.kind === 'bar' ? 'chart-bar' : 'chart-line');
-}
 
 interface CardRowProps {
   card: DashboardCard;
@@ -36,7 +21,7 @@ export function CardRow({ card, actions = [], onPress, control }: CardRowProps) 
       onAccessibilityAction={event =>
         actions.find(({ label }) => label === event.nativeEvent.actionName)?.onPress()
       }
-      icon={getCardIcon(card)}
+      icon={card.kind === 'tables' ? TABLE_CHART_ICON : getChartIcon(card.chart)}
       tone={card.kind === 'tables' ? 'violet' : card.chart.color}
       title={card.title}
       subtitle={isQueryChart ? 'Your chart' : 'Built in'}
