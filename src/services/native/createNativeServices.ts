@@ -8,6 +8,7 @@ import { createNetworkStatus } from './createNetworkStatus';
 import { createStoreBilling } from './createStoreBilling';
 import NativeStoreBilling from './specs/NativeStoreBilling';
 import NativeWidgetStore from './specs/NativeWidgetStore';
+import { supabaseEndpoints } from './supabaseEndpoints';
 
 export function createNativeServices(): Services {
   return {
@@ -22,9 +23,6 @@ export function createNativeServices(): Services {
       getText: () => Clipboard.getString(),
       setText: text => Clipboard.setString(text),
     },
-    endpoints: {
-      managementApiUrl: 'https://api.supabase.com',
-      getProjectApiUrl: projectRef => `https://${projectRef}.supabase.co`,
-    },
+    endpoints: supabaseEndpoints,
   };
 }
