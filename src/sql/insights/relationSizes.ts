@@ -15,7 +15,7 @@ with sizes as materialized (
   where c.relkind in ('r', 'm') and c.relpersistence <> 't'
     and n.nspname not in ('pg_catalog', 'information_schema')
 )
-select n.nspname as schema, c.relname as "table",
+select n.nspname as schema, c.relname as name,
   sum(table_bytes) as "tableBytes", sum(index_bytes) as "indexBytes"
 from sizes
   join pg_catalog.pg_class c on c.oid = root_oid

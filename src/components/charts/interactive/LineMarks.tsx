@@ -1,0 +1,40 @@
+import { LinearGradient, vec } from 'react-native-skia';
+import { Area, Line, Scatter, type PointsArray } from 'victory-native';
+
+import { applyOpacity } from '../../../theme/colors';
+
+interface LineMarksProps {
+  points: PointsArray;
+  color: string;
+  bottomY: number;
+}
+
+function hasValue(point: PointsArray[number] | undefined): boolean {
+  return typeof point?.y === 'number';
+}
+
+/** A point between two gaps has no line, so it gets a dot. So does the latest point. */
+function selectDots(points: PointsArray): PointsArray {
+  const latestPoint = points.filter(hasValue).at(-1);
+  return points.filter(
+    (point, index) =>
+      point === latestPoint ||
+      (hasValue(point) && !hasValue(points[index - 1]) && !hasValue(points[index + 1])),
+  );
+}
+
+export function LineMarks({ points, color, bottomY }: LineMarksProps) {
+  return (
+    <>
+      <Area points={points} y0={bottomY}>
+        <LinearGradient
+          start={vec(0, 0)}
+          end={vec(0, bottomY)}
+          colors={[applyOpacity(color, 0.36), applyOpacity(color, 0.01)]}
+        />
+      </Area>
+      <Line points={points} color={color} strokeWidth={2} strokeJoin="round" strokeCap="round" />
+      <Scatter points={selectDots(points)} color={color} radius={3.5} />
+    </>
+  );
+}
