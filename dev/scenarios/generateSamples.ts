@@ -1,5 +1,4 @@
-import { listCharts } from '../../src/domain/charts/charts';
-import { parseTableChartId } from '../../src/domain/metrics/metricIds';
+import { listMetricCharts } from '../../src/domain/metrics/metricCharts';
 import type { Runtime } from '../../src/domain/runtime';
 import { SAMPLE_RETENTION_MS, type Sample } from '../../src/store/sampleStore';
 import type { Chart } from '../../src/types/chart';
@@ -43,6 +42,7 @@ function createGrowthModel(weeklyGrowth: number, step: number): Model {
   };
 }
 
+const TABLE_ROWS_MODEL = createGrowthModel(0.2, 1);
 const MODELS: Partial<Record<string, Model>> = {
   activeConnections: (latest, ageMs, seed) => {
     const variation = 0.2 * getDailyCycle(ageMs) + 0.15 * getNoise(ageMs, 40 * MINUTE_MS, seed);
@@ -78,7 +78,7 @@ function createHistory({ id, value, updatedAt }: Chart, seed: number): Sample[] 
   if (value === null || updatedAt === null) {
     return [];
   }
-  const model = MODELS[id] ?? createGrowthModel(parseTableChartId(id) ? 0.2 : 0.6, 1);
+  const model = MODELS[id] ?? TABLE_ROWS_MODEL;
   return listSampleAges().map(ageMs => ({
     seriesId: id,
     takenAt: updatedAt - ageMs,
@@ -87,11 +87,11 @@ function createHistory({ id, value, updatedAt }: Chart, seed: number): Sample[] 
 }
 
 /**
- * Gives each sampled chart of the connection 7 days of history that ends at its current value, so that live
+ * Gives each sampled metric of the connection 7 days of history that ends at its current value, so that live
  * samples continue the line. Call it after `refreshDashboard`.
  */
 export function generateSamples(runtime: Runtime, connectionId: string): void {
-  const charts = listCharts(runtime, connectionId).filter(chart => chart.hasHistory);
+  const charts = listMetricCharts(runtime, connectionId).filter(chart => chart.hasHistory);
   const samples = charts.flatMap((chart, index) => createHistory(chart, index + 1));
   runtime.sampleStore.appendSamples(connectionId, samples);
 }

@@ -1,7 +1,7 @@
 import type { SqlStatement } from '../types/sql';
 
 const LARGEST_TABLE_COUNT = 5;
-const SLOW_QUERY_MEAN_MS = 1000;
+export const SLOW_QUERY_MEAN_MS = 1000;
 
 /**
  * The live-row counter follows every insert and delete, but restarts from 0 after a crash or a restore. Until the

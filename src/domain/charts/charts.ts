@@ -1,6 +1,7 @@
 import type { Chart } from '../../types/chart';
 import { getConnection } from '../connections/connections';
 import { getMetricChart, listMetricCharts } from '../metrics/metricCharts';
+import { listQueryCharts } from '../queryCharts/listQueryCharts';
 import type { Runtime } from '../runtime';
 
 /** Returns the preset metrics, then the query charts, from stored data. It does not check the entitlement. */
@@ -8,7 +9,7 @@ export function listCharts(runtime: Runtime, connectionId: string): Chart[] {
   if (!getConnection(runtime, connectionId)) {
     return [];
   }
-  return [...listMetricCharts(runtime, connectionId)];
+  return [...listMetricCharts(runtime, connectionId), ...listQueryCharts(runtime, connectionId)];
 }
 
 /** Returns null when the connection or the chart does not exist. */
@@ -16,7 +17,11 @@ export function getChart(runtime: Runtime, connectionId: string, chartId: string
   if (!getConnection(runtime, connectionId)) {
     return null;
   }
-  return getMetricChart(runtime, connectionId, chartId) ?? null;
+  return (
+    getMetricChart(runtime, connectionId, chartId) ??
+    listQueryCharts(runtime, connectionId).find(chart => chart.id === chartId) ??
+    null
+  );
 }
 
 /** Returns values of which at least one changes identity whenever a chart can have changed. */

@@ -2,6 +2,7 @@ import { hasFailureKind } from '../../networking/errors';
 import type { RefreshStatus } from '../../store/refreshStatusStore';
 import { refreshApiUsage } from '../metrics/refreshApiUsage';
 import { refreshMetrics } from '../metrics/refreshMetrics';
+import { refreshQueryCharts } from '../queryCharts/refreshQueryCharts';
 import type { Runtime } from '../runtime';
 
 export interface RefreshOptions {
@@ -56,6 +57,9 @@ export async function refreshDashboard(
   await Promise.all([
     exclusiveTasks.run(`apiUsage/${connectionId}`, () =>
       refreshApiUsage(runtime, connectionId, options.signal),
+    ),
+    exclusiveTasks.run(`queryCharts/${connectionId}`, () =>
+      refreshQueryCharts(runtime, connectionId, options),
     ),
   ]);
 }

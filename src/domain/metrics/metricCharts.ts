@@ -4,7 +4,7 @@ import { formatCount } from '../../utils/formatNumber';
 import { loadLatestSeries } from '../charts/ranges';
 import type { Runtime } from '../runtime';
 import { countRequests } from './apiUsageBuckets';
-import { createTableChartId, parseTableChartId, type TableName } from './metricIds';
+import { createTableChartId, formatTableName, parseTableChartId, type TableName } from './metricIds';
 import { getMetricValues } from './metricValues';
 
 type MetricDefinition = Pick<Chart, 'id' | 'title' | 'color' | 'format'>;
@@ -69,7 +69,7 @@ function createSampledChart(runtime: Runtime, connectionId: string, definition: 
 function createTableChart(runtime: Runtime, connectionId: string, table: TableName): Chart | null {
   const chart = createSampledChart(runtime, connectionId, {
     id: createTableChartId(table),
-    title: table.schema === 'public' ? table.name : `${table.schema}.${table.name}`,
+    title: formatTableName(table),
     color: 'violet',
     format: { kind: 'number' },
   });

@@ -29,3 +29,8 @@ export function parseTableChartId(chartId: string): TableName | null {
   const [schema, name] = chartId.slice(TABLE_CHART_ID_PREFIX.length).split('.').map(decodeName);
   return schema && name ? { schema, name } : null;
 }
+
+/** Omits the default schema. */
+export function formatTableName({ schema, name }: TableName): string {
+  return schema === 'public' ? name : `${schema}.${name}`;
+}

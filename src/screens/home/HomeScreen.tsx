@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { RefreshButton } from '../../components/charts/RefreshButton';
+import { RefreshErrorBanner } from '../../components/charts/RefreshErrorBanner';
 import { IconButton } from '../../components/common/IconButton';
 import { PullToRefresh } from '../../components/common/PullToRefresh';
 import { Screen, ScreenScrollView } from '../../components/common/Screen';
@@ -9,8 +11,6 @@ import { DashboardCards } from './DashboardCards';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { HomeMenu } from './HomeMenu';
 import { LiveToggle } from './LiveToggle';
-import { RefreshButton } from './RefreshButton';
-import { RefreshErrorBanner } from './RefreshErrorBanner';
 import { useHome } from './useHome';
 import { useHomeNavigation } from './useHomeNavigation';
 

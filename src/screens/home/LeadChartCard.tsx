@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TruncatedBadge } from '../../components/charts/TruncatedBadge';
 import { AppText } from '../../components/common/AppText';
 import { LeadCard } from '../../components/common/LeadCard';
 import { Touchable } from '../../components/common/Touchable';
@@ -10,7 +11,6 @@ import type { Chart } from '../../types/chart';
 import { CardPlot } from './CardPlot';
 import { TrendLine } from './CardTrend';
 import { CardValue } from './CardValue';
-import { TruncatedBadge } from './TruncatedBadge';
 
 const CONTROL_WIDTH = 124;
 

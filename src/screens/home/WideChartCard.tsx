@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { TruncatedBadge } from '../../components/charts/TruncatedBadge';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { createSpokenSummary } from '../../domain/charts/spokenSummary';
@@ -8,7 +9,6 @@ import type { Chart } from '../../types/chart';
 import { CardPlot } from './CardPlot';
 import { TrendBadge } from './CardTrend';
 import { CardValue } from './CardValue';
-import { TruncatedBadge } from './TruncatedBadge';
 
 const BADGE_HEIGHT = 22;
 

@@ -1,4 +1,4 @@
-import { Banner } from '../../components/common/Banner';
+import { Banner } from '../common/Banner';
 import { describeError } from '../../networking/describeError';
 import { hasFailureKind } from '../../networking/errors';
 

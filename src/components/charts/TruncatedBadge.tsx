@@ -1,4 +1,4 @@
-import { Badge } from '../../components/common/Badge';
+import { Badge } from '../common/Badge';
 
 export function TruncatedBadge() {
   return <Badge label="truncated" tone="warning" />;

@@ -1,13 +1,13 @@
-import { useState } from 'react';
-import { IconButton } from '../../components/common/IconButton';
+import { useState, type ComponentProps } from 'react';
+import { IconButton } from '../common/IconButton';
 
-interface RefreshButtonProps {
+interface RefreshButtonProps extends Pick<ComponentProps<typeof IconButton>, 'variant'> {
   disabled: boolean;
   onRefresh: () => Promise<void>;
 }
 
 /** Spins only for the refresh that it started, so that polling does not make the header flicker. */
-export function RefreshButton({ disabled, onRefresh }: RefreshButtonProps) {
+export function RefreshButton({ variant, disabled, onRefresh }: RefreshButtonProps) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function startRefresh() {
@@ -19,6 +19,7 @@ export function RefreshButton({ disabled, onRefresh }: RefreshButtonProps) {
     <IconButton
       icon="refresh"
       label="Refresh"
+      variant={variant}
       disabled={disabled}
       isLoading={isRefreshing}
       onPress={startRefresh}
