@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { App } from './App';
+import { runBackgroundRefresh } from './domain/widgets/backgroundRefresh';
 import { createLinking } from './routes/linking';
 import { createRuntimeGetter } from './runtime';
 import type { Services } from './services';
@@ -10,6 +11,7 @@ export function registerApp(services: Services) {
   const getRuntime = createRuntimeGetter(services);
   const linking = createLinking();
   const Root = () => <App getRuntime={getRuntime} linking={linking} />;
+  services.backgroundScheduler.registerTask(async () => runBackgroundRefresh(await getRuntime()));
   AppRegistry.registerComponent(appName, () => Root);
   return { getRuntime, Root };
 }

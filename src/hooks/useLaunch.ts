@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { cleanUpConnections } from '../domain/connections/deleteConnection';
 import type { Runtime } from '../domain/runtime';
 
 type LaunchState =
@@ -12,7 +13,10 @@ export function useLaunch(getRuntime: () => Promise<Runtime>): { launch: LaunchS
   useEffect(() => {
     if (launch.status === 'loading') {
       getRuntime().then(
-        runtime => setLaunch({ status: 'ready', runtime }),
+        runtime => {
+ setLaunch({ status: 'ready', runtime });
+ void cleanUpConnections(runtime);
+},
         (error: unknown) => setLaunch({ status: 'failed', error }),
       );
     }

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { useOptionalActiveConnection } from '../hooks/useConnections';
 import { ChartBuilderScreen } from '../screens/chartBuilder/ChartBuilderScreen';
+import { ChartDetailScreen } from '../screens/chartDetail/ChartDetailScreen';
 import { EditDashboardScreen } from '../screens/editDashboard/EditDashboardScreen';
 import { AddConnectionScreen } from '../screens/onboarding/AddConnectionScreen';
 import { UpdateTokenScreen } from '../screens/onboarding/UpdateTokenScreen';
@@ -13,11 +14,27 @@ import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { WidgetPlacementScreen } from '../screens/widgets/WidgetPlacementScreen';
 import { WidgetSetupScreen } from '../screens/widgets/WidgetSetupScreen';
 import { WidgetsScreen } from '../screens/widgets/WidgetsScreen';
-import type { RootStackParams } from '../types/routes/root';
-import { ChartDetailRoute } from './ChartDetailRoute';
+import type { RootScreenProps, RootStackParams } from '../types/routes/root';
+import { ConnectionSwitch } from './ConnectionSwitch';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
+
+function ChartDetailRoute(props: RootScreenProps<'ChartDetail'>) {
+  return (
+    <ConnectionSwitch connectionId={props.route.params.connectionId}>
+      <ChartDetailScreen {...props} />
+    </ConnectionSwitch>
+  );
+}
+
+function WidgetsRoute({ route }: RootScreenProps<'Widgets'>) {
+  return (
+    <ConnectionSwitch connectionId={route.params?.connectionId}>
+      <WidgetsScreen />
+    </ConnectionSwitch>
+  );
+}
 
 export function RootNavigator() {
   const connectionId = useOptionalActiveConnection()?.id;
@@ -38,13 +55,13 @@ export function RootNavigator() {
             // A swipe back from anywhere on the screen would take the chart's scrub gesture.
             options={{ fullScreenGestureEnabled: false }}
           />
+          <Stack.Screen name="Widgets" component={WidgetsRoute} />
           {/* A new navigationKey closes these screens when the active connection changes. */}
           <Stack.Group navigationKey={connectionId}>
             <Stack.Screen name="UpdateToken" component={UpdateTokenScreen} />
             <Stack.Screen name="EditDashboard" component={EditDashboardScreen} />
             <Stack.Screen name="ChartBuilder" component={ChartBuilderScreen} />
             <Stack.Screen name="QueryEditor" component={QueryEditorScreen} />
-            <Stack.Screen name="Widgets" component={WidgetsScreen} />
             <Stack.Screen name="WidgetSetup" component={WidgetSetupScreen} />
             <Stack.Screen name="WidgetPlacement" component={WidgetPlacementScreen} />
           </Stack.Group>

@@ -22,7 +22,7 @@ const config: AppLinking['config'] = {
     },
     ChartDetail: 'connections/:connectionId/charts/:chartId',
     QueryEditor: 'queries/new',
-    Widgets: 'widgets',
+    Widgets: 'widgets/:connectionId?',
   },
 };
 

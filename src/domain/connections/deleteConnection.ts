@@ -1,5 +1,6 @@
 import type { Connection } from '../../store/records/connections';
 import type { Runtime } from '../runtime';
+import { publishWidgets } from '../widgets/publishWidgets';
 import { removeConnectionData } from './connectionData';
 
 const SECRET_KEY_PATTERN = /^connection\.([^.]+)\./;
@@ -14,6 +15,7 @@ export async function deleteConnection(runtime: Runtime, connection: Connection)
     services.secretStore.removeSecret(connection.tokenKey),
     services.secretStore.removeSecret(connection.serviceKeyKey),
   ]);
+  await publishWidgets(runtime);
   stores.connections.removeRecord(connection.id);
 }
 

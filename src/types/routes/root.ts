@@ -22,7 +22,7 @@ export type RootStackParams = {
   EditDashboard: undefined;
   ChartBuilder: { schema?: string; table?: string; filters?: Filter[] } | undefined;
   QueryEditor: { queryId?: string; shouldRun?: boolean } | undefined;
-  Widgets: undefined;
+  Widgets: { connectionId?: string } | undefined;
   WidgetSetup: { widgetId?: string; chartId?: string } | undefined;
   WidgetPlacement: { widgetId: string };
   Paywall: { feature?: Feature } | undefined;
