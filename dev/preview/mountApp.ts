@@ -1,7 +1,8 @@
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import { registerApp } from '../../src/registerApp';
-import { applyScenario, SCENARIOS } from '../scenarios/scenarios';
+import { SCENARIOS } from '../scenarios/scenarioNames';
+import { applyScenario } from '../scenarios/scenarios';
 import { createPreviewServices } from './createPreviewServices';
 import { PREVIEW_READY_EVENT } from './previewHandle';
 

@@ -1,5 +1,6 @@
 import type { Runtime } from '../../src/domain/runtime';
 import type { FakeServices } from '../fakes/fakeServices';
+import { DEFAULT_STAND_IN_PORT } from '../standIn/client';
 
 /** What the panel and the browser tests use to control the running app's device. */
 export interface PreviewHandle {
@@ -10,9 +11,6 @@ export interface PreviewHandle {
 export const PREVIEW_READY_EVENT = 'rowlight-preview-ready';
 
 declare global {
-  /** Defined in vite.config.mts. */
-  const __STAND_IN_PORT__: string;
-
   interface Window {
     rowlightPreview?: PreviewHandle;
     /** Set by a browser test that runs a stand-in of its own. */
@@ -23,5 +21,5 @@ declare global {
 }
 
 export function getStandInUrl(): string {
-  return window.rowlightStandInUrl ?? `http://127.0.0.1:${__STAND_IN_PORT__}`;
+  return window.rowlightStandInUrl ?? `http://127.0.0.1:${import.meta.env.STAND_IN_PORT ?? DEFAULT_STAND_IN_PORT}`;
 }

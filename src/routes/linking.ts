@@ -42,13 +42,18 @@ export function createLinking(): AppLinking {
     }
   });
 
+  function takePendingUrl(): string | null {
+    const url = pendingUrl;
+    pendingUrl = null;
+    return url;
+  }
+
   return {
     prefixes: [LINK_PREFIX],
     config,
     async getInitialURL() {
-      const url = pendingUrl ?? (await Linking.getInitialURL());
-      pendingUrl = null;
-      return url;
+      const launchUrl = await Linking.getInitialURL();
+      return takePendingUrl() ?? launchUrl;
     },
     subscribe(listener) {
       navigationListener = listener;

@@ -1,5 +1,5 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
-import type { Scenario } from '../../dev/scenarios/scenarios';
+import type { Scenario } from '../../dev/scenarios/scenarioNames';
 import { startStandIn, type StandIn, type TestProject } from './standIn';
 
 interface OpenOptions {
@@ -44,7 +44,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
     await provide(async ({ scenario = 'subscribed', project = shop, path = '/' } = {}) => {
       await page.goto(`${path}?scenario=${scenario}${project === shop ? '' : `&project=${project.name}`}`);
-      await page.waitForFunction(() => window.rowlightPreview, undefined, { timeout: 90_000 });
+      await page.waitForFunction(() => Boolean((window.frames[0] ?? window).rowlightPreview), undefined, { timeout: 90_000 });
     });
 
     expect(pageErrors).toEqual([]);

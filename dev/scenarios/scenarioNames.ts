@@ -1,0 +1,3 @@
+export const SCENARIOS = ['fresh', 'free', 'subscribed'] as const;
+
+export type Scenario = (typeof SCENARIOS)[number];
