@@ -21,5 +21,7 @@ declare global {
 }
 
 export function getStandInUrl(): string {
-  return window.rowlightStandInUrl ?? `http://127.0.0.1:${import.meta.env.STAND_IN_PORT ?? DEFAULT_STAND_IN_PORT}`;
+  return (
+    window.rowlightStandInUrl ?? `http://127.0.0.1:${import.meta.env.STAND_IN_PORT ?? DEFAULT_STAND_IN_PORT}`
+  );
 }

@@ -10,7 +10,6 @@ import { generateSamples } from './generateSamples';
 import type { Scenario } from './scenarioNames';
 import { seedQueries } from './seedQueries';
 
-
 const SHOP = { projectName: 'shop', label: 'Acme Store' };
 
 /** Stores what a week of use would have: samples, queries, charts and widgets. */

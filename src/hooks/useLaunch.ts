@@ -14,9 +14,9 @@ export function useLaunch(getRuntime: () => Promise<Runtime>): { launch: LaunchS
     if (launch.status === 'loading') {
       getRuntime().then(
         runtime => {
- setLaunch({ status: 'ready', runtime });
- void cleanUpConnections(runtime);
-},
+          setLaunch({ status: 'ready', runtime });
+          void cleanUpConnections(runtime);
+        },
         (error: unknown) => setLaunch({ status: 'failed', error }),
       );
     }

@@ -11,7 +11,12 @@ interface SessionState {
 }
 
 export function createSessionStore(isOnline: boolean) {
-  return createStore<SessionState>(() => ({ isOnline, rateLimitedUntil: {}, publishedWidgetsJson: null, hasWidgetPublishFailed: false }));
+  return createStore<SessionState>(() => ({
+    isOnline,
+    rateLimitedUntil: {},
+    publishedWidgetsJson: null,
+    hasWidgetPublishFailed: false,
+  }));
 }
 
 export type SessionStore = ReturnType<typeof createSessionStore>;

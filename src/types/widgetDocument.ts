@@ -19,6 +19,8 @@ export interface WidgetChart {
   baseline: number;
   /** The width of a bar as a fraction of the chart's width. */
   barWidth: number;
+  /** The index in `points` of the bar that the value stands for. It has the full colour. */
+  highlightedIndex: number;
 }
 
 export interface WidgetContent {

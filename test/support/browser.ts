@@ -44,7 +44,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
     await provide(async ({ scenario = 'subscribed', project = shop, path = '/' } = {}) => {
       await page.goto(`${path}?scenario=${scenario}${project === shop ? '' : `&project=${project.name}`}`);
-      await page.waitForFunction(() => Boolean((window.frames[0] ?? window).rowlightPreview), undefined, { timeout: 90_000 });
+      await page.waitForFunction(() => Boolean((window.frames[0] ?? window).rowlightPreview), undefined, {
+        timeout: 90_000,
+      });
     });
 
     expect(pageErrors).toEqual([]);

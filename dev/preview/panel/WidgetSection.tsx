@@ -31,7 +31,8 @@ export function WidgetSection({ handle, onOpenPath }: WidgetSectionProps) {
         {placedIds.size === 0 && <p>No widget yet. In the app, open Home’s menu and choose Widgets.</p>}
         <ThemeContext value={theme}>
           {[...placedIds].flatMap(placedId => {
-            const snapshot = widgetDocument.widgets.find(({ id }) => id === placedId) ?? widgetDocument.fallback;
+            const snapshot =
+              widgetDocument.widgets.find(({ id }) => id === placedId) ?? widgetDocument.fallback;
             return SIZES.map(size => (
               <button
                 key={placedId + size}

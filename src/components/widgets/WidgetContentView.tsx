@@ -24,7 +24,12 @@ function Headline({ title, content, size }: WidgetContentViewProps) {
       <AppText variant="captionMedium" color="secondaryText" allowFontScaling={false} numberOfLines={1}>
         {title}
       </AppText>
-      <AppText variant={isLarge ? 'display' : 'value'} allowFontScaling={false} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant={isLarge ? 'display' : 'value'}
+        allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {content.value}
         <AppText variant="label" color="secondaryText" allowFontScaling={false} style={styles.unit}>
           {content.unit && ` ${content.unit}`}
@@ -51,7 +56,12 @@ function Footer({ content, isStale }: WidgetContentViewProps) {
 export function WidgetContentView(props: WidgetContentViewProps) {
   const { content, size, isStale } = props;
   const { chart } = content;
-  const plotProps = { geometry: chart, kind: chart.kind, color: isStale ? 'secondaryText' : chart.color } as const;
+  const plotProps = {
+    geometry: chart,
+    kind: chart.kind,
+    highlightedIndex: chart.highlightedIndex,
+    color: isStale ? 'secondaryText' : chart.color,
+  } as const;
 
   if (size === 'small') {
     return (
@@ -68,7 +78,11 @@ export function WidgetContentView(props: WidgetContentViewProps) {
         <View style={styles.figures}>
           <Headline {...props} />
           {content.change !== '' && (
-            <Badge label={content.change} tone={CHANGE_TONES[isStale ? 'neutral' : content.changeTone]} style={styles.change} />
+            <Badge
+              label={content.change}
+              tone={CHANGE_TONES[isStale ? 'neutral' : content.changeTone]}
+              style={styles.change}
+            />
           )}
         </View>
         <Footer {...props} />
@@ -82,7 +96,12 @@ const styles = StyleSheet.create({
   small: { flex: 1, padding: MARGIN },
   smallPlot: { flex: 1, marginHorizontal: -MARGIN },
   medium: { flex: 1, flexDirection: 'row' },
-  textColumn: { width: 128 + MARGIN, justifyContent: 'space-between', paddingLeft: MARGIN, paddingVertical: MARGIN },
+  textColumn: {
+    width: 128 + MARGIN,
+    justifyContent: 'space-between',
+    paddingLeft: MARGIN,
+    paddingVertical: MARGIN,
+  },
   figures: { gap: spacing.xs },
   change: { alignSelf: 'flex-start' },
   unit: { letterSpacing: 0 },

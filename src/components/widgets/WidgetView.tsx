@@ -19,7 +19,9 @@ export function WidgetView({ snapshot, size, style }: WidgetViewProps) {
   const styles = useStyles();
   const { title, content, message } = snapshot;
   const isStale = content !== null && Date.now() >= content.staleAt;
-  const label = isStale ? `${snapshot.accessibilityLabel} ${content.staleFooter}` : snapshot.accessibilityLabel;
+  const label = isStale
+    ? `${snapshot.accessibilityLabel} ${content.staleFooter}`
+    : snapshot.accessibilityLabel;
 
   return (
     <View accessible role="img" aria-label={label} style={[styles.widget, styles[size], style]}>

@@ -17,12 +17,16 @@ async function refreshWidgetConnections(runtime: Runtime, signal: AbortSignal): 
     return;
   }
   const connectionIds = new Set(listWidgets(runtime).map(widget => widget.connectionId));
-  await Promise.all([...connectionIds].map(id => refreshDashboard(runtime, id, { trigger: 'automatic', signal })));
+  await Promise.all(
+    [...connectionIds].map(id => refreshDashboard(runtime, id, { trigger: 'automatic', signal })),
+  );
 }
 
 /** One background run: refreshes each connection that has a widget, then publishes whatever arrived in time. */
 export async function runBackgroundRefresh(runtime: Runtime): Promise<void> {
   const controller = new AbortController();
-  await applyTimeout(refreshWidgetConnections(runtime, controller.signal), REFRESH_TIMEOUT_MS).catch(() => controller.abort());
+  await applyTimeout(refreshWidgetConnections(runtime, controller.signal), REFRESH_TIMEOUT_MS).catch(() =>
+    controller.abort(),
+  );
   await publishWidgets(runtime);
 }

@@ -39,7 +39,9 @@ export async function publishWidgets(runtime: Runtime): Promise<void> {
   try {
     await Promise.all([
       services.widgetStore.publishDocument(documentJson),
-      document.widgets.length > 0 ? services.backgroundScheduler.start() : services.backgroundScheduler.stop(),
+      document.widgets.length > 0
+        ? services.backgroundScheduler.start()
+        : services.backgroundScheduler.stop(),
     ]);
   } catch {
     session.setState({ publishedWidgetsJson: null, hasWidgetPublishFailed: true });

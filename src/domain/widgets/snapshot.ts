@@ -16,9 +16,21 @@ const STATUS_LABELS: Partial<Record<ConnectionStatus, string>> = {
   removed: 'Project not found',
 };
 
-const LOCKED_MESSAGE: WidgetMessage = { icon: 'locked', headline: 'Locked', detail: 'Widgets need Rowlight Pro' };
-const REMOVED_CHART_MESSAGE: WidgetMessage = { icon: 'unlinked', headline: 'Reconfigure', detail: 'This chart was removed' };
-const WAITING_MESSAGE: WidgetMessage = { icon: 'waiting', headline: 'Waiting for data', detail: 'Open Rowlight to load it' };
+const LOCKED_MESSAGE: WidgetMessage = {
+  icon: 'locked',
+  headline: 'Locked',
+  detail: 'Widgets need Rowlight Pro',
+};
+const REMOVED_CHART_MESSAGE: WidgetMessage = {
+  icon: 'unlinked',
+  headline: 'Reconfigure',
+  detail: 'This chart was removed',
+};
+const WAITING_MESSAGE: WidgetMessage = {
+  icon: 'waiting',
+  headline: 'Waiting for data',
+  detail: 'Open Rowlight to load it',
+};
 
 type SnapshotIdentity = Pick<WidgetSnapshot, 'id' | 'title' | 'project' | 'url'>;
 
@@ -55,7 +67,10 @@ function createContent(data: WidgetData, project: string, problemLabel: string |
 export function createSnapshot({ widget, connection, chart, isLocked }: SnapshotInput): WidgetSnapshot {
   const base = { id: widget.id, project: connection.label };
   if (!chart) {
-    return createMessageSnapshot({ ...base, title: 'Removed chart', url: createWidgetsLink(connection.id) }, REMOVED_CHART_MESSAGE);
+    return createMessageSnapshot(
+      { ...base, title: 'Removed chart', url: createWidgetsLink(connection.id) },
+      REMOVED_CHART_MESSAGE,
+    );
   }
   const identity = { ...base, title: chart.title, url: createChartLink(connection.id, widget.sourceId) };
   if (isLocked) {
@@ -65,7 +80,9 @@ export function createSnapshot({ widget, connection, chart, isLocked }: Snapshot
   if (!widget.data) {
     return createMessageSnapshot(
       identity,
-      problemLabel === null ? WAITING_MESSAGE : { icon: 'alert', headline: problemLabel, detail: 'Tap to see why' },
+      problemLabel === null
+        ? WAITING_MESSAGE
+        : { icon: 'alert', headline: problemLabel, detail: 'Tap to see why' },
     );
   }
   return {

@@ -23,7 +23,10 @@ export function watchWidgets(runtime: Runtime): () => void {
 
   // The microtask lets an operation that writes several records finish first.
   const schedulePublish = () => Promise.resolve().then(publishIfChanged);
-  const unsubscribers = [subscribeToStores(runtime.stores, schedulePublish), runtime.sampleStore.subscribe(schedulePublish)];
+  const unsubscribers = [
+    subscribeToStores(runtime.stores, schedulePublish),
+    runtime.sampleStore.subscribe(schedulePublish),
+  ];
   void schedulePublish();
   return () => unsubscribers.forEach(unsubscribe => unsubscribe());
 }

@@ -47,8 +47,17 @@ export function saveWidget(runtime: Runtime, choice: WidgetChoice): WidgetConfig
 }
 
 /** Returns the snapshot that saving `choice` would publish for a subscriber. */
-export function createPreviewSnapshot(runtime: Runtime, connection: Connection, choice: WidgetChoice): WidgetSnapshot {
-  return createSnapshot({ widget: createWidgetConfig(runtime, choice), connection, chart: choice.chart, isLocked: false });
+export function createPreviewSnapshot(
+  runtime: Runtime,
+  connection: Connection,
+  choice: WidgetChoice,
+): WidgetSnapshot {
+  return createSnapshot({
+    widget: createWidgetConfig(runtime, choice),
+    connection,
+    chart: choice.chart,
+    isLocked: false,
+  });
 }
 
 export function getWidgetSnapshot(runtime: Runtime, widget: WidgetConfig): WidgetSnapshot {

@@ -24,7 +24,14 @@ export function WidgetListItem({ widget: { config, snapshot }, onEdit, onOpenMen
         title={snapshot.title}
         subtitle={`${SIZE_LABELS[config.size]} · ${config.source === 'query' ? 'Query chart' : 'Metric'}`}
         onPress={onEdit}
-        actions={<IconButton icon="dots-horizontal" variant="raised" label={`More for ${snapshot.title}`} onPress={onOpenMenu} />}
+        actions={
+          <IconButton
+            icon="dots-horizontal"
+            variant="raised"
+            label={`More for ${snapshot.title}`}
+            onPress={onOpenMenu}
+          />
+        }
       />
     </Card>
   );

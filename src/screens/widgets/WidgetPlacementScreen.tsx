@@ -47,7 +47,9 @@ export function WidgetPlacementScreen({ navigation, route }: RootScreenProps<'Wi
   function requestPin({ id, size }: WidgetConfig) {
     widgetStore
       .requestPin(id, size)
-      .catch(() => showToast('Your home screen did not accept it. Follow the steps instead.', { isError: true }));
+      .catch(() =>
+        showToast('Your home screen did not accept it. Follow the steps instead.', { isError: true }),
+      );
   }
 
   return (
@@ -66,7 +68,9 @@ export function WidgetPlacementScreen({ navigation, route }: RootScreenProps<'Wi
         )}
       </ScreenScrollView>
       <ScreenFooter>
-        {widget && isPinSupported && <Button label="Add to home screen" icon="plus" onPress={() => requestPin(widget.config)} />}
+        {widget && isPinSupported && (
+          <Button label="Add to home screen" icon="plus" onPress={() => requestPin(widget.config)} />
+        )}
         <Button label="Done" variant={isPinSupported ? 'outlined' : 'filled'} onPress={navigation.goBack} />
       </ScreenFooter>
     </Screen>

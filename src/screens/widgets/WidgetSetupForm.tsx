@@ -22,7 +22,9 @@ const SIZE_OPTIONS = (['small', 'medium'] as const).map(value => ({ value, label
 const MIN_HEIGHT_FOR_FIXED_PREVIEW = 740;
 
 function describeSource(chart: Chart): string {
-  const valueText = [formatValue(chart.value, chart.format).text, chart.valueCaption].filter(Boolean).join(' ');
+  const valueText = [formatValue(chart.value, chart.format).text, chart.valueCaption]
+    .filter(Boolean)
+    .join(' ');
   const summary = chart.value === null ? 'No data yet' : valueText;
   return chart.source === 'query' ? `Query chart · ${summary}` : summary;
 }
@@ -36,7 +38,10 @@ interface WidgetSetupFormProps {
 export function WidgetSetupForm({ widgetId, chartId, onSaved }: WidgetSetupFormProps) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const { charts, selectedChartId, selectChart, size, setSize, preview, save } = useWidgetSetup({ widgetId, chartId });
+  const { charts, selectedChartId, selectChart, size, setSize, preview, save } = useWidgetSetup({
+    widgetId,
+    chartId,
+  });
   const hasSavedRef = useRef(false);
 
   function saveOnce() {

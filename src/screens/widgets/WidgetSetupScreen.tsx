@@ -23,7 +23,11 @@ export function WidgetSetupScreen({ navigation, route }: RootScreenProps<'Widget
   return (
     <Screen>
       <ScreenHeader title={isEditing ? 'Edit widget' : 'New widget'} subtitle={connection.label} />
-      {isLocked ? <LockedState feature="widgets" /> : <WidgetSetupForm widgetId={widgetId} chartId={chartId} onSaved={handleSaved} />}
+      {isLocked ? (
+        <LockedState feature="widgets" />
+      ) : (
+        <WidgetSetupForm widgetId={widgetId} chartId={chartId} onSaved={handleSaved} />
+      )}
     </Screen>
   );
 }

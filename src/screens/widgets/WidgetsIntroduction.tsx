@@ -9,14 +9,23 @@ import type { Connection } from '../../store/records/connections';
 const EXAMPLE_CHART_ID = 'activeConnections';
 
 /** The empty list, with one of the project's own metrics as the example. */
-export function WidgetsIntroduction({ connection, onCreate }: { connection: Connection; onCreate: () => void }) {
+export function WidgetsIntroduction({
+  connection,
+  onCreate,
+}: {
+  connection: Connection;
+  onCreate: () => void;
+}) {
   const runtime = useRuntime();
   const chart = useChart(connection.id, EXAMPLE_CHART_ID);
   return (
     <>
       {chart && (
         <WidgetBackdrop>
-          <WidgetView snapshot={createPreviewSnapshot(runtime, connection, { chart, size: 'medium' })} size="medium" />
+          <WidgetView
+            snapshot={createPreviewSnapshot(runtime, connection, { chart, size: 'medium' })}
+            size="medium"
+          />
         </WidgetBackdrop>
       )}
       <EmptyState

@@ -62,8 +62,8 @@ export function WidgetsScreen() {
               />
             ))}
             <AppText variant="caption" color="secondaryText">
-              Widgets refresh at most every 15 minutes, when your phone allows it. Each refresh also adds to your
-              24-hour and 7-day charts.
+              Widgets refresh at most every 15 minutes, when your phone allows it. Each refresh also adds to
+              your 24-hour and 7-day charts.
             </AppText>
           </>
         )}

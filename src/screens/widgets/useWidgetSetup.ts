@@ -8,7 +8,10 @@ import { useRuntime } from '../../hooks/useRuntime';
 import type { RootStackParams } from '../../types/routes/root';
 import type { WidgetSize } from '../../types/widgetDocument';
 
-export function useWidgetSetup({ widgetId, chartId: initialChartId }: NonNullable<RootStackParams['WidgetSetup']>) {
+export function useWidgetSetup({
+  widgetId,
+  chartId: initialChartId,
+}: NonNullable<RootStackParams['WidgetSetup']>) {
   const runtime = useRuntime();
   const connection = useActiveConnection();
   const editedWidget = useRecord(runtime.stores.widgets, widgetId);

@@ -7,6 +7,7 @@ const widgetChartSchema = z.object({
   points: z.array(z.object({ x: z.number(), y: z.number(), startsSegment: z.boolean() })),
   baseline: z.number(),
   barWidth: z.number(),
+  highlightedIndex: z.number(),
 });
 
 const widgetDataSchema = z.object({
@@ -37,4 +38,7 @@ const widgetConfigSchema = z.object({
 export type WidgetData = z.infer<typeof widgetDataSchema>;
 export type WidgetConfig = z.infer<typeof widgetConfigSchema>;
 
-export const widgetConfigDefinition: RecordDefinition<WidgetConfig> = { name: 'widgets', schema: widgetConfigSchema };
+export const widgetConfigDefinition: RecordDefinition<WidgetConfig> = {
+  name: 'widgets',
+  schema: widgetConfigSchema,
+};

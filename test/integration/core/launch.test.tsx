@@ -49,7 +49,8 @@ test('a corrupt record is reported while the rest opens', async () => {
   await renderApp({
     standIn,
     project,
-    prepare: ({ runtime, connection }) => runtime.keyValueStore.setString(`savedQueries/${connection.id}/q1`, '{'),
+    prepare: ({ runtime, connection }) =>
+      runtime.keyValueStore.setString(`savedQueries/${connection.id}/q1`, '{'),
   });
 
   expect(await screen.findByText('1 saved item could not be opened')).toBeOnTheScreen();

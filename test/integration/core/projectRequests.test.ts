@@ -33,7 +33,11 @@ test('a statement resolves with its rows', async () => {
 
 test.each([
   [{ kind: 'unauthorized' }, 'Token rejected — update it', 'unauthorized'],
-  [{ kind: 'missingPermission', permission: 'database_read' }, 'This token needs the “Database: Read” permission.', 'ok'],
+  [
+    { kind: 'missingPermission', permission: 'database_read' },
+    'This token needs the “Database: Read” permission.',
+    'ok',
+  ],
   [{ kind: 'forbidden' }, 'Your Supabase account is not allowed to do this in this project.', 'ok'],
   [{ kind: 'serverError' }, 'Supabase had a problem (error 502). Try again in a moment.', 'unreachable'],
   [{ kind: 'droppedConnection' }, 'Supabase could not be reached.', 'unreachable'],

@@ -43,12 +43,16 @@ test('a run with no screen mounted updates the snapshot from the database', asyn
 test('a run records samples', async () => {
   const { sampleStore } = await runInNewProcess();
 
-  expect(sampleStore.readSamples(device.connection.id, widget.sourceId, DAY_MS, Date.now()).values).toEqual([3, 8]);
+  expect(sampleStore.readSamples(device.connection.id, widget.sourceId, DAY_MS, Date.now()).values).toEqual([
+    3, 8,
+  ]);
 });
 
 test('a run does not send a chart’s query that was edited into a write', async () => {
   const [query] = device.runtime.stores.savedQueries.listRecords();
-  device.runtime.stores.savedQueries.updateRecord(query.id, { sql: 'delete from tickets returning 1 as total' });
+  device.runtime.stores.savedQueries.updateRecord(query.id, {
+    sql: 'delete from tickets returning 1 as total',
+  });
 
   await runInNewProcess();
 

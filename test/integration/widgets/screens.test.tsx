@@ -20,7 +20,8 @@ beforeAll(async () => {
 const renderWidgets = options => renderApp({ standIn, project, path: 'widgets', ...options });
 const findButton = name => screen.findByRole('button', { name });
 const listTitles = app => getDocument(app).widgets.map(({ title }) => title);
-const connectOtherProject = ({ runtime }) => connectProject(runtime, { projectName: otherProject.name, label: 'Blog' });
+const connectOtherProject = ({ runtime }) =>
+  connectProject(runtime, { projectName: otherProject.name, label: 'Blog' });
 
 test('saving a widget publishes it and explains how to place it', async () => {
   const app = await renderWidgets();

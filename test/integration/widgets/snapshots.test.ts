@@ -7,7 +7,15 @@ import { publishWidgets } from '../../../src/domain/widgets/publishWidgets';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/duration';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { setUpStandIn } from '../../support/setUpStandIn';
-import { addTicketWidget, addWidget, getDocument, refreshAndPublish, setTicketCount, TICKETS_SQL, freezeClock } from './support';
+import {
+  addTicketWidget,
+  addWidget,
+  getDocument,
+  refreshAndPublish,
+  setTicketCount,
+  TICKETS_SQL,
+  freezeClock,
+} from './support';
 
 const standIn = setUpStandIn();
 const START_MS = new Date(2027, 0, 8, 9, 30).getTime();
@@ -45,7 +53,10 @@ test('a widget shows the value, the project and the time of its data', async () 
 test('a widget turns stale one hour after its data', async () => {
   await addTicketWidget(device);
 
-  expect(getSnapshot().content).toMatchObject({ staleAt: START_MS + HOUR_MS, staleFooter: 'As of 8 Jan, 09:30' });
+  expect(getSnapshot().content).toMatchObject({
+    staleAt: START_MS + HOUR_MS,
+    staleFooter: 'As of 8 Jan, 09:30',
+  });
 });
 
 test('a widget without data waits, and takes the first data at once', async () => {
@@ -118,7 +129,11 @@ test('a rejected token marks the last value as stale', async () => {
 
   await refreshAt(MINUTE_MS);
 
-  expect(getSnapshot().content).toMatchObject({ value: '3', staleAt: START_MS, staleFooter: 'Token rejected · 8 Jan, 09:30' });
+  expect(getSnapshot().content).toMatchObject({
+    value: '3',
+    staleAt: START_MS,
+    staleFooter: 'Token rejected · 8 Jan, 09:30',
+  });
 });
 
 test('a widget without data says that the project is paused', async () => {
@@ -154,7 +169,10 @@ test('after its connection is deleted, only Reconfigure is left for a widget', a
 
   await deleteConnection(device.runtime, device.connection);
 
-  expect(getDocument(device)).toMatchObject({ widgets: [], fallback: { message: { headline: 'Reconfigure' } } });
+  expect(getDocument(device)).toMatchObject({
+    widgets: [],
+    fallback: { message: { headline: 'Reconfigure' } },
+  });
 });
 
 test('the document holds no secret and no SQL, even when the query fails', async () => {
@@ -164,7 +182,9 @@ test('the document holds no secret and no SQL, even when the query fails', async
 
   await refreshAt(20 * MINUTE_MS);
 
-  expect(JSON.stringify(getDocument(device))).not.toMatch(new RegExp(`${TEST_TOKENS.valid}|sb_secret|select|private_column`));
+  expect(JSON.stringify(getDocument(device))).not.toMatch(
+    new RegExp(`${TEST_TOKENS.valid}|sb_secret|select|private_column`),
+  );
 });
 
 test('a failed publish is repeated by the next one', async () => {

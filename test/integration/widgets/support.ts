@@ -1,6 +1,8 @@
 import { getChart } from '../../../src/domain/charts/charts';
 import { refreshDashboard } from '../../../src/domain/dashboard/refreshDashboard';
 import { createSavedQuery } from '../../../src/domain/queries/savedQueries';
+import { runChartQuery } from '../../../src/domain/queryCharts/chartRuns';
+import { addQueryChart, createDefaultSettings } from '../../../src/domain/queryCharts/saveQueryChart';
 import { publishWidgets } from '../../../src/domain/widgets/publishWidgets';
 import { saveWidget } from '../../../src/domain/widgets/widgets';
 
@@ -32,8 +34,16 @@ export async function addWidget({ runtime, connection }, chartId) {
 /** Adds a widget for a number chart of the row count of `tickets`. */
 export async function addTicketWidget(device) {
   const { runtime, connection } = device;
-  const query = createSavedQuery(runtime, connection.id, { name: 'Open tickets', sql: 'select count(*) as total from tickets' });
+  const query = createSavedQuery(runtime, connection.id, {
+    name: 'Open tickets',
+    sql: 'select count(*) as total from tickets',
+  });
   const settings = createDefaultSettings({ kind: 'number', xColumn: null, yColumn: 'total' });
-  const chart = addQueryChart(runtime, query, settings, await runChartQuery(runtime, connection.id, query.sql));
+  const chart = addQueryChart(
+    runtime,
+    query,
+    settings,
+    await runChartQuery(runtime, connection.id, query.sql),
+  );
   return addWidget(device, chart.id);
 }

@@ -22,11 +22,13 @@ test('an error at the end of the input has no position', () => {
 test('the comment lines that the platform appends are left out of the message', () => {
   const comments = '\n\n-- source: POST /v1\n-- user: pat:1\n-- date: 2027-01-01T00:00:00.000Z';
 
-  expect(parseSqlError(`${PREFIX}42601: unterminated quoted string at or near "'a${comments}"\n`).message).toBe(
-    `unterminated quoted string at or near "'a"`,
-  );
+  expect(
+    parseSqlError(`${PREFIX}42601: unterminated quoted string at or near "'a${comments}"\n`).message,
+  ).toBe(`unterminated quoted string at or near "'a"`);
 });
 
 test('a connection failure is not a SQL error', () => {
-  expect(parseSqlError('Failed to run sql query: Connection terminated due to connection timeout')).toBeNull();
+  expect(
+    parseSqlError('Failed to run sql query: Connection terminated due to connection timeout'),
+  ).toBeNull();
 });
