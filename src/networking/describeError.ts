@@ -42,6 +42,10 @@ export function describeFailure(failure: PlatformFailure): string {
       return 'The secure storage on this phone could not be read. Unlock the phone and try again.';
     case 'unauthorized':
       return 'Token rejected — update it';
+    case 'serviceKeyMissing':
+      return 'This project has no secret API key. Create one in Supabase, under Project Settings, API Keys.';
+    case 'serviceKeyRejected':
+      return 'Supabase rejected this project’s API key. Create a new secret key under Project Settings, API Keys.';
     case 'forbidden':
       return describeMissingPermissions(failure.missingPermissions);
     case 'rateLimited': {

@@ -10,6 +10,8 @@ export type PlatformFailure =
   | { kind: 'unreachable' }
   | { kind: 'keystore' }
   | { kind: 'unauthorized' }
+  | { kind: 'serviceKeyMissing' }
+  | { kind: 'serviceKeyRejected' }
   | { kind: 'forbidden'; missingPermissions: string[] }
   | { kind: 'rateLimited'; retryAt: number }
   | { kind: 'projectUnavailable'; state: UnavailableState }

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { createThemedStyles } from '../../theme/theme';
+import { radius, spacing } from '../../theme/tokens';
+import { formatBytes } from '../../utils/formatNumber';
+
+interface DownloadProgressProps {
+  receivedBytes: number;
+  totalBytes: number;
+  onCancel: () => void;
+}
+
+export function DownloadProgress({ receivedBytes, totalBytes, onCancel }: DownloadProgressProps) {
+  const styles = useStyles();
+  const percent = Math.min(100, Math.round((100 * receivedBytes) / Math.max(totalBytes, 1)));
+  return (
+    <Card style={styles.card}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Downloading"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.progress}
+      >
+        <AppText variant="label">Downloading</AppText>
+        <View style={styles.track}>
+          <View style={[styles.bar, { width: `${percent}%` }]} />
+        </View>
+        <AppText variant="caption" color="secondaryText">
+          {formatBytes(receivedBytes)} of {formatBytes(totalBytes)}
+        </AppText>
+      </View>
+      <Button variant="outlined" isCompact label="Cancel" onPress={onCancel} />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    bottom: spacing.xl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    backgroundColor: colors.raisedSurface,
+  },
+  progress: { flex: 1, gap: 6 },
+  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.border, overflow: 'hidden' },
+  bar: { height: '100%', backgroundColor: colors.accent },
+}));
