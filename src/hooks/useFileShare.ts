@@ -5,8 +5,8 @@ import type { StorageFile } from '../types/storage';
 import { useActiveConnection } from './useConnections';
 import { useRuntime } from './useRuntime';
 
-/** `downloadedUri` is the file's local copy, if its preview has already made one. */
-export function useFileShare(bucketId: string, file: StorageFile, downloadedUri?: string) {
+/** Each share downloads the file again: an earlier copy may be outdated, or removed by Clear cache. */
+export function useFileShare(bucketId: string, file: StorageFile) {
   const runtime = useRuntime();
   const connectionId = useActiveConnection().id;
   const [receivedBytes, setReceivedBytes] = useState<number | null>(null);
@@ -31,7 +31,7 @@ export function useFileShare(bucketId: string, file: StorageFile, downloadedUri?
 
   /** Opens the share sheet, or resolves with the reason why the file was not downloaded. */
   async function shareFile(): Promise<DownloadRefusal | null> {
-    const download = downloadedUri ? { uri: downloadedUri } : await downloadWithProgress();
+    const download = await downloadWithProgress();
     if ('refusal' in download) {
       return download.refusal;
     }

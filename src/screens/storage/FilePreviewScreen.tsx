@@ -23,8 +23,7 @@ import { useCanBrowse } from './useCanBrowse';
 export function FilePreviewScreen({ route }: StorageScreenProps<'FilePreview'>) {
   const { bucket, file } = route.params;
   const { isLocked, query } = useFilePreview(bucket.id, file);
-  const imageUri = query.data?.kind === 'image' ? query.data.uri : undefined;
-  const { shareFile, receivedBytes, cancelDownload } = useFileShare(bucket.id, file, imageUri);
+  const { shareFile, receivedBytes, cancelDownload } = useFileShare(bucket.id, file);
   const canBrowse = useCanBrowse();
   const showToast = useToast();
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
