@@ -43,7 +43,7 @@ type PacedSender = <Result>(send: (access: ProjectAccess) => Promise<Result>) =>
 /** Also resolves when `signal` aborts; the next request then rejects. */
 function waitUntil(resumeAt: number, signal: AbortSignal): Promise<void> {
   return new Promise(resolve => {
-    const timer = setTimeout(finish, resumeAt - Date.now());
+    const timer = setTimeout(finish, signal.aborted ? 0 : resumeAt - Date.now());
     function finish() {
       clearTimeout(timer);
       signal.removeEventListener('abort', finish);
@@ -63,7 +63,7 @@ function createPacedSender(
   return async send => {
     let resumeAt = (requestTimes[requestTimes.length - MAX_REQUESTS_PER_MINUTE] ?? 0) + MINUTE_MS;
     for (let retryCount = 0; ; retryCount += 1) {
-      if (resumeAt > Date.now() && !signal.aborted) {
+      if (resumeAt > Date.now()) {
         onWait(resumeAt);
         await waitUntil(resumeAt, signal);
         onWait(null);
