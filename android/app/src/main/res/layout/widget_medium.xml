@@ -49,6 +49,12 @@
       style="@style/WidgetFooter"
       android:layout_width="match_parent"
       android:layout_height="wrap_content" />
+
+    <TextView
+      android:id="@+id/stale_footer"
+      style="@style/WidgetStaleFooter"
+      android:layout_width="match_parent"
+      android:layout_height="wrap_content" />
   </LinearLayout>
 
   <ImageView

@@ -42,4 +42,12 @@
     android:layout_height="wrap_content"
     android:layout_marginLeft="@dimen/widget_margin"
     android:layout_marginTop="5dp" />
+
+  <TextView
+    android:id="@+id/stale_footer"
+    style="@style/WidgetStaleFooter"
+    android:layout_width="match_parent"
+    android:layout_height="wrap_content"
+    android:layout_marginLeft="@dimen/widget_margin"
+    android:layout_marginTop="5dp" />
 </LinearLayout>

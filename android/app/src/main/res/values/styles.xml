@@ -39,6 +39,12 @@
     <item name="android:textSize">11sp</item>
   </style>
 
+  <style name="WidgetStaleFooter" parent="@style/WidgetDetail">
+    <item name="android:maxLines">2</item>
+    <item name="android:textColor">@color/warning</item>
+    <item name="android:textSize">11sp</item>
+  </style>
+
   <style name="WidgetValue">
     <item name="android:gravity">center_vertical</item>
     <item name="android:includeFontPadding">false</item>
