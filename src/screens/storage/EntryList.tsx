@@ -107,7 +107,6 @@ export function EntryList(props: EntryListProps) {
         </ScreenScrollView>
       ) : (
         <FlashList
-          testID="storageEntries"
           data={entries}
           keyExtractor={entry => entry.key}
           renderItem={({ item, index }) => (
