@@ -43,7 +43,7 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {
-    command: `vite build ${VITE_CONFIG} --logLevel error && vite preview ${VITE_CONFIG} --port ${getPreviewPort()}`,
+    command: `npx vite build ${VITE_CONFIG} --logLevel error && npx vite preview ${VITE_CONFIG} --port ${getPreviewPort()}`,
     url: baseURL,
     reuseExistingServer: !process.env.CI,
     timeout: 300_000,
