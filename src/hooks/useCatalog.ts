@@ -6,6 +6,7 @@ import {
   fetchSchemas,
   isSameRelation,
 } from '../domain/tables/catalog';
+import { getRelationRecordId } from '../domain/tables/tableViews';
 import { getFailure } from '../networking/errors';
 import type { RelationDetails, RelationName } from '../types/catalog';
 import { HOUR_MS, MINUTE_MS } from '../utils/duration';
@@ -53,6 +54,9 @@ export function useRelationDetails(relationName: RelationName) {
       const relations = await fetchRelationGraph(runtime, connectionId, relationName, signal);
       for (const relation of relations.filter(candidate => !isSameRelation(candidate, relationName))) {
         runtime.queryClient.setQueryData([connectionId, ...getRelationDetailsQueryKey(relation)], relation);
+      }
+      if (relations.length === 0) {
+        runtime.stores.cachedPages.removeRecord(getRelationRecordId(connectionId, relationName));
       }
       return relations.find(relation => isSameRelation(relation, relationName)) ?? null;
     },

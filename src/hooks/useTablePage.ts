@@ -1,6 +1,7 @@
 import { fetchRowTotal, inferRowTotal, isSlowPage } from '../domain/tables/counts';
 import { getPagePosition } from '../domain/tables/pagePosition';
 import { fetchPage } from '../domain/tables/rows';
+import { hasFailureKind } from '../networking/errors';
 import type { RelationDetails } from '../types/catalog';
 import type { TableView } from '../types/tableView';
 import { getRowsQueryKey, useSchemaChangeRecovery } from './useCatalog';
@@ -25,7 +26,9 @@ export function useTablePage(relation: RelationDetails, view: TableView, isEnabl
 
   const totalQuery = useProjectQuery({
     queryKey: [...getRowsQueryKey(relation), 'total', view.filters],
-    enabled: allowsFollowUp && inferredTotal === null,
+    // A count that timed out may still be running on the server, so no later page repeats it.
+    enabled: ({ state }) =>
+      allowsFollowUp && inferredTotal === null && !hasFailureKind(state.error, 'timeout'),
     fetch: (runtime, connectionId, signal) =>
       fetchRowTotal(runtime, connectionId, relation, view.filters, signal),
   });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { straightenTypedPunctuation } from '../../domain/queries/smartPunctuation';
 import { isNumericColumn, listValueOptions } from '../../domain/tables/filters';
 import { spacing } from '../../theme/tokens';
 import type { Column } from '../../types/catalog';
@@ -57,7 +58,8 @@ export function FilterValueField({
         // The decimal pad has no minus sign on iOS.
         keyboardType={isNumericColumn(column) ? 'numbers-and-punctuation' : 'default'}
         returnKeyType="done"
-        onChangeText={onChange}
+        // iOS would turn a typed O'Brien into O’Brien, which matches no stored value.
+        onChangeText={text => onChange(straightenTypedPunctuation(value, text)?.sql ?? text)}
         onSubmitEditing={onSubmit}
       />
     );

@@ -16,7 +16,7 @@ interface RelationLoaderProps {
 
 /** A screen whose content needs a relation's details. Those of the stored page stand in until they load. */
 export function RelationLoader({ relationName, skeleton, children }: RelationLoaderProps) {
-  const { data, error, isFetching, refetch } = useRelationDetails(relationName);
+  const { data, error, refetch } = useRelationDetails(relationName);
   const cachedPage = useCachedPage(relationName);
   const relation = data === undefined ? cachedPage?.relation : data;
 
@@ -24,11 +24,7 @@ export function RelationLoader({ relationName, skeleton, children }: RelationLoa
     if (relation === null) {
       return <MissingRelationState {...relationName} />;
     }
-    return error && !isFetching ? (
-      <LoadErrorState subject="this table" error={error} onRetry={refetch} />
-    ) : (
-      skeleton
-    );
+    return error ? <LoadErrorState subject="this table" error={error} onRetry={refetch} /> : skeleton;
   }
 
   return (

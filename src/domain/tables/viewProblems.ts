@@ -57,7 +57,7 @@ export function findRejectedViewProblem(
   const { code, message } = failure.sqlError;
 
   const sortColumn = relation.columns.find(column => column.name === view.sortColumn);
-  if (code === UNDEFINED_OPERATOR_CODE && sortColumn) {
+  if (code === UNDEFINED_OPERATOR_CODE && message.includes('ordering operator') && sortColumn) {
     return {
       title: `Cannot sort by ${sortColumn.name}`,
       message: `Values of type ${sortColumn.typeName} have no order.`,
@@ -70,7 +70,8 @@ export function findRejectedViewProblem(
     const category = relation.columns.find(({ name }) => name === column)?.category;
     return op !== 'like' && op !== 'isnull' && category !== 'text';
   });
-  if (!code.startsWith(DATA_EXCEPTION_CLASS) || typedFilters.length === 0) {
+  const isFilterError = code.startsWith(DATA_EXCEPTION_CLASS) || code === UNDEFINED_OPERATOR_CODE;
+  if (!isFilterError || typedFilters.length === 0) {
     return null;
   }
   // PostgreSQL usually quotes the value that it could not convert.

@@ -8,7 +8,7 @@ import { FieldsSkeleton } from '../../components/tables/FieldsSkeleton';
 import { LoadNotices } from '../../components/tables/LoadNotices';
 import { TrailBreadcrumb } from '../../components/tables/TrailBreadcrumb';
 import { formatFilter } from '../../domain/tables/filters';
-import { useCanRequest } from '../../hooks/useCanRequest';
+import { useCanRunQueries } from '../../hooks/useCanRunQueries';
 import { useRelationRefresh } from '../../hooks/useCatalog';
 import { useRecordDetail } from '../../hooks/useRecordDetail';
 import type { RelationDetails } from '../../types/catalog';
@@ -44,7 +44,7 @@ function MissingRecordState({ relation, reference: { locator, gridRow } }: Recor
 export function RecordDetail({ relation, reference }: RecordDetailProps) {
   const { cells, error, incomingLinks, linkTotals, linkTotalsError } = useRecordDetail(relation, reference);
   const refresh = useRelationRefresh(relation);
-  const canRequest = useCanRequest();
+  const canRunQueries = useCanRunQueries();
 
   function renderBody() {
     if (cells) {
@@ -81,7 +81,7 @@ export function RecordDetail({ relation, reference }: RecordDetailProps) {
       )}
       <TrailBreadcrumb />
       <LoadNotices refreshError={cells && error} onRetry={refresh} />
-      <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refresh} disabled={!canRequest} />}>
+      <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refresh} disabled={!canRunQueries} />}>
         {renderBody()}
       </ScreenScrollView>
     </>

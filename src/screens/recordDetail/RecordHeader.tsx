@@ -4,7 +4,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useToast } from '../../components/common/ToastProvider';
 import { formatRecordAsJson, getRecordSubtitle, getRecordTitle } from '../../domain/tables/recordText';
-import { useCanRequest } from '../../hooks/useCanRequest';
+import { useCanRunQueries } from '../../hooks/useCanRunQueries';
 import { usePushTablesScreen } from '../../hooks/usePushTablesScreen';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RelationDetails } from '../../types/catalog';
@@ -22,7 +22,7 @@ export function RecordHeader({ relation, cells, onRefresh }: RecordHeaderProps) 
   const showToast = useToast();
   const shareText = useShareText();
   const pushScreen = usePushTablesScreen();
-  const canRequest = useCanRequest();
+  const canRunQueries = useCanRunQueries();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const title = getRecordTitle(relation, cells);
@@ -63,7 +63,7 @@ export function RecordHeader({ relation, cells, onRefresh }: RecordHeaderProps) 
             tone: 'blue',
             onPress: () => shareText(formatRecordAsJson(relation, cells)),
           },
-          { label: 'Refresh', icon: 'refresh', disabled: !canRequest, onPress: onRefresh },
+          { label: 'Refresh', icon: 'refresh', disabled: !canRunQueries, onPress: onRefresh },
           {
             label: `Browse ${relation.name}`,
             icon: 'table',

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListGroupItem } from '../../components/common/ListGroup';
 import { PullToRefresh } from '../../components/common/PullToRefresh';
-import { useCanRequest } from '../../hooks/useCanRequest';
+import { useCanRunQueries } from '../../hooks/useCanRunQueries';
 import { spacing } from '../../theme/tokens';
 
 interface CatalogListProps<Item>
@@ -20,7 +20,7 @@ export function CatalogList<Item extends { name: string }>({
   onRefresh,
   ...listProps
 }: CatalogListProps<Item>) {
-  const canRequest = useCanRequest();
+  const canRunQueries = useCanRunQueries();
   return (
     <FlashList
       data={items}
@@ -34,7 +34,7 @@ export function CatalogList<Item extends { name: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      refreshControl={<PullToRefresh onRefresh={onRefresh} disabled={!canRequest} />}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} disabled={!canRunQueries} />}
       contentContainerStyle={styles.content}
       {...listProps}
     />

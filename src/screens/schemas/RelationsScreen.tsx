@@ -9,7 +9,7 @@ import { ListSkeleton } from '../../components/common/Skeleton';
 import { LoadErrorState } from '../../components/connections/LoadErrorState';
 import { LoadNotices } from '../../components/tables/LoadNotices';
 import { describeRelationCount } from '../../components/tables/relationLabels';
-import { useCanRequest } from '../../hooks/useCanRequest';
+import { useCanRunQueries } from '../../hooks/useCanRunQueries';
 import { useRelations } from '../../hooks/useCatalog';
 import { spacing } from '../../theme/tokens';
 import type { TablesScreenProps } from '../../types/routes/tables';
@@ -20,12 +20,12 @@ import { RelationRow } from './RelationRow';
 export function RelationsScreen({ route }: TablesScreenProps<'Relations'>) {
   const { schema } = route.params;
   const { data: relations, error, isFetching, refetch } = useRelations(schema);
-  const canRequest = useCanRequest();
+  const canRunQueries = useCanRunQueries();
   const [searchText, setSearchText] = useState('');
 
   function renderPlaceholder() {
     if (!relations) {
-      return error && !isFetching ? (
+      return error ? (
         <LoadErrorState subject="tables" error={error} onRetry={refetch} />
       ) : (
         <ListSkeleton rowCount={8} label="Loading tables" />
@@ -59,7 +59,7 @@ export function RelationsScreen({ route }: TablesScreenProps<'Relations'>) {
           <IconButton
             icon="refresh"
             label="Refresh"
-            disabled={!canRequest}
+            disabled={!canRunQueries}
             isLoading={isFetching && relations !== undefined}
             onPress={refetch}
           />

@@ -11,7 +11,7 @@ import { ProjectHeader } from '../../components/connections/ProjectHeader';
 import { LoadNotices } from '../../components/tables/LoadNotices';
 import { isSystemSchema } from '../../domain/tables/schemas';
 import { useCachedPages } from '../../hooks/useCachedPages';
-import { useCanRequest } from '../../hooks/useCanRequest';
+import { useCanRunQueries } from '../../hooks/useCanRunQueries';
 import { useSchemas } from '../../hooks/useCatalog';
 import { usePreference } from '../../hooks/usePreferences';
 import { spacing } from '../../theme/tokens';
@@ -22,7 +22,7 @@ import { SchemaRow } from './SchemaRow';
 export function SchemasScreen() {
   const { data: schemas, error, isFetching, refetch } = useSchemas();
   const cachedPages = useCachedPages();
-  const canRequest = useCanRequest();
+  const canRunQueries = useCanRunQueries();
   const [showsSystemSchemas, setShowsSystemSchemas] = usePreference('showsSystemSchemas');
 
   const userSchemas = schemas?.filter(schema => !isSystemSchema(schema.name)) ?? [];
@@ -38,7 +38,7 @@ export function SchemasScreen() {
         />
       );
     }
-    return error && !isFetching ? (
+    return error ? (
       <LoadErrorState subject="schemas" error={error} onRetry={refetch} />
     ) : (
       <ListSkeleton rowCount={3} label="Loading schemas" />
@@ -53,7 +53,7 @@ export function SchemasScreen() {
           <IconButton
             icon="refresh"
             label="Refresh"
-            disabled={!canRequest}
+            disabled={!canRunQueries}
             isLoading={isFetching && schemas !== undefined}
             onPress={refetch}
           />

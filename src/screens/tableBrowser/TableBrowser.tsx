@@ -3,7 +3,7 @@ import { LoadErrorState } from '../../components/connections/LoadErrorState';
 import { GridSkeleton } from '../../components/grid/GridSkeleton';
 import { LoadNotices } from '../../components/tables/LoadNotices';
 import { TrailBreadcrumb } from '../../components/tables/TrailBreadcrumb';
-import { useCanRequest } from '../../hooks/useCanRequest';
+import { useCanRunQueries } from '../../hooks/useCanRunQueries';
 import { useRelationRefresh } from '../../hooks/useCatalog';
 import { useTableBrowser } from '../../hooks/useTableBrowser';
 import type { RelationDetails } from '../../types/catalog';
@@ -25,7 +25,7 @@ export function TableBrowser({ relation, linkFilters }: TableBrowserProps) {
     linkFilters,
   );
   const refresh = useRelationRefresh(relation);
-  const disabled = !useCanRequest();
+  const disabled = !useCanRunQueries();
 
   function renderBody() {
     if (!relation.isPopulated) {
@@ -53,11 +53,7 @@ export function TableBrowser({ relation, linkFilters }: TableBrowserProps) {
     if (page) {
       return <PageGrid page={page} view={view} disabled={disabled} onChange={setView} onRefresh={refresh} />;
     }
-    return error && !isFetching ? (
-      <LoadErrorState subject="rows" error={error} onRetry={refresh} />
-    ) : (
-      <GridSkeleton />
-    );
+    return error ? <LoadErrorState subject="rows" error={error} onRetry={refresh} /> : <GridSkeleton />;
   }
 
   return (

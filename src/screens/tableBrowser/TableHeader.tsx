@@ -5,7 +5,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { describeRelationKind, describeRelationSize } from '../../components/tables/relationLabels';
 import { DEFAULT_VIEW, isSameView } from '../../domain/tables/tableViews';
-import { useCanRequest } from '../../hooks/useCanRequest';
+import { useCanRunQueries } from '../../hooks/useCanRunQueries';
 import { useRequireEntitlement } from '../../hooks/useEntitlement';
 import { usePushTablesScreen } from '../../hooks/usePushTablesScreen';
 import type { RelationDetails } from '../../types/catalog';
@@ -25,7 +25,7 @@ export function TableHeader({ relation, view, total, onChange, onRefresh }: Tabl
   const navigation = useNavigation();
   const pushScreen = usePushTablesScreen();
   const requireEntitlement = useRequireEntitlement();
-  const disabled = !useCanRequest();
+  const disabled = !useCanRunQueries();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { schema, name } = relation;
 

@@ -7,7 +7,7 @@ import { FieldsSkeleton } from '../../components/tables/FieldsSkeleton';
 import { LoadNotices } from '../../components/tables/LoadNotices';
 import { MissingRelationState } from '../../components/tables/MissingRelationState';
 import { RelationLoader } from '../../components/tables/RelationLoader';
-import { useCanRequest } from '../../hooks/useCanRequest';
+import { useCanRunQueries } from '../../hooks/useCanRunQueries';
 import { useRelationRefresh, useRelationStructure } from '../../hooks/useCatalog';
 import type { RelationDetails } from '../../types/catalog';
 import type { TablesScreenProps } from '../../types/routes/tables';
@@ -18,7 +18,7 @@ const SKELETON_ROW_COUNT = 8;
 function TableStructure({ relation }: { relation: RelationDetails }) {
   const { data: structure, error, isFetching } = useRelationStructure(relation);
   const refresh = useRelationRefresh(relation);
-  const canRequest = useCanRequest();
+  const canRunQueries = useCanRunQueries();
 
   function renderBody() {
     if (structure) {
@@ -43,14 +43,14 @@ function TableStructure({ relation }: { relation: RelationDetails }) {
           <IconButton
             icon="refresh"
             label="Refresh"
-            disabled={!canRequest}
+            disabled={!canRunQueries}
             isLoading={isFetching && structure !== undefined}
             onPress={refresh}
           />
         }
       />
       <LoadNotices refreshError={structure && error} onRetry={refresh} />
-      <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refresh} disabled={!canRequest} />}>
+      <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refresh} disabled={!canRunQueries} />}>
         {renderBody()}
       </ScreenScrollView>
     </>
