@@ -21,6 +21,7 @@ function listExpectations(files: ProjectFiles): Expectation[] {
     ['app/build.gradle', /(?:applicationId|namespace) "(.+)"/g, APPLICATION_ID],
     ['project.pbxproj', /MARKETING_VERSION = (.+);/g, version],
     ['app/build.gradle', /versionName "(.+)"/g, version],
+    ['appVersion.ts', /APP_VERSION = '(.+)'/g, version],
     ['project.pbxproj', /CURRENT_PROJECT_VERSION = (.+);/g, buildNumber],
     ['Rowlight.entitlements', /<string>(.+)<\/string>/g, appGroupId],
     ['RowlightWidgets.entitlements', /<string>(.+)<\/string>/g, appGroupId],

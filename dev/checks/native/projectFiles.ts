@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 export type ProjectFiles = Map<string, string>;
 
 const CHECKED_DIRECTORIES = ['ios', 'android', 'src/assets', 'src/types', 'src/services', 'dev/phone'];
-const CHECKED_FILES = ['app.json', 'package.json'];
+const CHECKED_FILES = ['app.json', 'package.json', 'src/domain/settings/appVersion.ts'];
 /** What CocoaPods, Xcode and Gradle generate, and hidden entries. */
 const IGNORED_NAME = /^(Pods|build|xcuserdata|DerivedData|\..*)$/;
 const BINARY_FILE = /\.(png|ttf|jar|keystore)$/;
