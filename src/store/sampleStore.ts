@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueStore } from '../services/storage';
+import { countBelow } from '../utils/countBelow';
 import { DAY_MS, HOUR_MS } from '../utils/duration';
 
 export const SAMPLE_RETENTION_MS = 7 * DAY_MS;
@@ -41,17 +42,16 @@ export interface SampleStore {
 
 // Validating each element would cost more than parsing it.
 const numberArraySchema = z.custom<number[]>(Array.isArray);
-const chunkSchema = z
-  .object({
-    version: z.literal(CHUNK_FORMAT_VERSION),
-    timestamps: numberArraySchema,
-    values: numberArraySchema,
-  })
-  .refine(chunk => chunk.timestamps.length === chunk.values.length);
+const chunkSchema = z.object({
+  version: z.literal(CHUNK_FORMAT_VERSION),
+  timestamps: numberArraySchema,
+  values: numberArraySchema,
+});
 
 function parseChunk(json: string): SampleColumns | null {
   try {
-    return chunkSchema.parse(JSON.parse(json));
+    const chunk = chunkSchema.parse(JSON.parse(json));
+    return chunk.timestamps.length === chunk.values.length ? chunk : null;
   } catch {
     return null;
   }
@@ -66,26 +66,11 @@ function getSeriesPrefix(connectionId: string, seriesId: string): string {
   return `${KEY_PREFIX}${connectionId}/${encodeURIComponent(seriesId)}/`;
 }
 
-/** Returns how many leading elements of the ascending `timestamps` are at or before `limit`. */
-function countUpTo(timestamps: number[], limit: number): number {
-  let low = 0;
-  let high = timestamps.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (timestamps[middle]! <= limit) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
 /** Inserts by timestamp, because after the clock is set back a new sample is not the latest. */
 function insertSample({ timestamps, values }: SampleColumns, { takenAt, value }: Sample): void {
-  const index = countUpTo(timestamps, takenAt);
-  if (timestamps[index - 1] === takenAt) {
-    values[index - 1] = value;
+  const index = countBelow(timestamps, takenAt);
+  if (timestamps[index] === takenAt) {
+    values[index] = value;
   } else {
     timestamps.splice(index, 0, takenAt);
     values.splice(index, 0, value);
@@ -138,7 +123,8 @@ export function createSampleStore(
     maxCount: number,
     nowMs: number,
   ): SampleColumns {
-    const startMs = nowMs - Math.min(durationMs, SAMPLE_RETENTION_MS);
+    const endMs = nowMs + 1;
+    const startMs = endMs - Math.min(durationMs, SAMPLE_RETENTION_MS);
     const firstChunkIndex = getChunkIndex(startMs);
     const chunks: SampleColumns[] = [];
     let sampleCount = 0;
@@ -146,12 +132,12 @@ export function createSampleStore(
       const chunk = readChunk(seriesPrefix + index);
       if (chunk) {
         chunks.unshift(chunk);
-        sampleCount += countUpTo(chunk.timestamps, nowMs);
+        sampleCount += countBelow(chunk.timestamps, endMs);
       }
     }
     const timestamps = ([] as number[]).concat(...chunks.map(chunk => chunk.timestamps));
     const values = ([] as number[]).concat(...chunks.map(chunk => chunk.values));
-    const start = Math.max(countUpTo(timestamps, startMs), sampleCount - maxCount);
+    const start = Math.max(countBelow(timestamps, startMs), sampleCount - maxCount);
     return { timestamps: timestamps.slice(start, sampleCount), values: values.slice(start, sampleCount) };
   }
 

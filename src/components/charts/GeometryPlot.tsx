@@ -86,11 +86,7 @@ function LineDrawing({ geometry, color, width, height, variant }: DrawingProps) 
   );
 }
 
-interface BarDrawingProps extends DrawingProps {
-  highlightedIndex: number;
-}
-
-function BarDrawing({ geometry, color, width, height, variant, highlightedIndex }: BarDrawingProps) {
+function BarDrawing({ geometry, color, width, height, variant }: DrawingProps) {
   const inset = variant === 'card' ? spacing.lg - 1 : 0;
   const area = { left: inset, top: 2, width: width - 2 * inset, height: height - inset - 2 };
   return (
@@ -101,7 +97,7 @@ function BarDrawing({ geometry, color, width, height, variant, highlightedIndex 
           {...rect}
           rx={Math.min(MAX_BAR_RADIUS, rect.width / 3, rect.height / 2)}
           fill={color}
-          fillOpacity={index === highlightedIndex ? 1 : EARLIER_BAR_OPACITY}
+          fillOpacity={index === geometry.highlightedIndex ? 1 : EARLIER_BAR_OPACITY}
         />
       ))}
     </Svg>
@@ -113,27 +109,18 @@ interface GeometryPlotProps {
   kind: Chart['kind'];
   color: ColorRole;
   variant?: PlotVariant;
-  /** The bar that has the full colour. Defaults to the last. */
-  highlightedIndex?: number;
   /** Must give the plot a height. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** Draws `geometry` at the size of its own layout. It is decorative: its parent carries the spoken summary. */
-export function GeometryPlot({
-  geometry,
-  kind,
-  color,
-  variant = 'card',
-  highlightedIndex = geometry.points.length - 1,
-  style,
-}: GeometryPlotProps) {
+export function GeometryPlot({ geometry, kind, color, variant = 'card', style }: GeometryPlotProps) {
   const { colors } = useTheme();
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const drawingProps = { geometry, color: colors[color], width, height, variant };
   const drawing =
     kind === 'bar' && geometry.points.length > 0 ? (
-      <BarDrawing {...drawingProps} highlightedIndex={highlightedIndex} />
+      <BarDrawing {...drawingProps} />
     ) : (
       <LineDrawing {...drawingProps} />
     );

@@ -12,17 +12,12 @@ interface SparklineProps {
 
 /** A chart's line or bars without axes. */
 export function Sparkline({ chart, height, variant, style }: SparklineProps) {
-  const geometry = createChartGeometry(chart);
-  const ys = geometry.points.map(point => point.y);
-  // The headline value of categories is the highest one, not the last.
-  const highlightedIndex = chart.series.xKind === 'category' ? ys.indexOf(Math.max(...ys)) : undefined;
   return (
     <GeometryPlot
-      geometry={geometry}
+      geometry={createChartGeometry(chart)}
       kind={chart.kind}
       color={chart.color}
       variant={variant}
-      highlightedIndex={highlightedIndex}
       style={[{ height }, style]}
     />
   );

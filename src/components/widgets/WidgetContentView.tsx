@@ -59,7 +59,6 @@ export function WidgetContentView(props: WidgetContentViewProps) {
   const plotProps = {
     geometry: chart,
     kind: chart.kind,
-    highlightedIndex: chart.highlightedIndex,
     color: isStale ? 'secondaryText' : chart.color,
   } as const;
 

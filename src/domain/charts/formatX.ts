@@ -1,23 +1,32 @@
 import dayjs from 'dayjs';
-
 import type { Series, SeriesPoint, TimeBucket } from '../../types/chart';
+import { formatDate, formatDateTime } from '../../utils/formatTime';
 import { formatValue } from './formatValue';
 
-const BUCKET_TEMPLATES: Record<TimeBucket, string> = {
-  hour: 'HH:mm',
-  day: 'D MMM',
-  week: '[week of] D MMM',
-  month: 'MMM YYYY',
-};
+function formatTime(timeMs: number, bucket: TimeBucket | undefined, nowMs: number): string {
+  const time = dayjs(timeMs);
+  switch (bucket) {
+    case 'hour':
+      return time.isSame(nowMs, 'day') ? time.format('HH:mm') : formatDateTime(timeMs, nowMs);
+    case 'day':
+      return formatDate(timeMs, nowMs);
+    case 'week':
+      return `week of ${formatDate(timeMs, nowMs)}`;
+    case 'month':
+      return time.format('MMM YYYY');
+    case undefined:
+      return formatDateTime(timeMs, nowMs);
+  }
+}
 
-/** Returns the short name of a point's position, such as "9 Jan" or its category. */
-export function formatX(point: SeriesPoint, series: Series): string {
+/** Returns the shortest name of a point's position that is unambiguous at `nowMs`, such as "9 Jan". */
+export function formatX(point: SeriesPoint, series: Series, nowMs = Date.now()): string {
   switch (series.xKind) {
     case 'category':
       return point.label ?? '';
     case 'number':
       return formatValue(point.x, { kind: 'number' }, 'exact').text;
     case 'time':
-      return dayjs(point.x).format(series.bucket ? BUCKET_TEMPLATES[series.bucket] : 'D MMM, HH:mm');
+      return formatTime(point.x, series.bucket, nowMs);
   }
 }

@@ -4,7 +4,7 @@ import { downsample } from './downsample';
 import { isDrawnPoint, splitIntoSegments, type DrawnPoint } from './points';
 
 /** Coordinates from 0 to 1, with y upwards. Cards and widgets scale the same geometry to their own size. */
-export type ChartGeometry = Pick<WidgetChart, 'points' | 'baseline' | 'barWidth'>;
+export type ChartGeometry = Pick<WidgetChart, 'points' | 'baseline' | 'barWidth' | 'highlightedIndex'>;
 
 const MAX_POINT_COUNT = 120;
 /** The share of its slot that a bar fills. */
@@ -75,16 +75,17 @@ export function createChartGeometry(chart: Pick<Chart, 'kind' | 'series' | 'hasH
     : chart.series.points;
   const ys = points.filter(isDrawnPoint).map(point => point.y);
   if (ys.length === 0) {
-    return { points: [], baseline: 0, barWidth: 0 };
+    return { points: [], baseline: 0, barWidth: 0, highlightedIndex: -1 };
   }
   const xs = points.map(point => point.x);
   const { scaleX, scaleY, baseline, barWidth } =
     chart.kind === 'bar' ? createBarScales(xs, ys) : createLineScales(xs, ys);
-  return {
-    points: getDrawnSegments(points).flatMap(segment =>
-      segment.map((point, index) => ({ x: scaleX(point.x), y: scaleY(point.y), startsSegment: index === 0 })),
-    ),
-    baseline,
-    barWidth,
-  };
+  const scaledPoints = getDrawnSegments(points).flatMap(segment =>
+    segment.map((point, index) => ({ x: scaleX(point.x), y: scaleY(point.y), startsSegment: index === 0 })),
+  );
+  const scaledYs = scaledPoints.map(point => point.y);
+  // The headline value of categories is the highest one, not the last.
+  const highlightedIndex =
+    chart.series.xKind === 'category' ? scaledYs.indexOf(Math.max(...scaledYs)) : scaledYs.length - 1;
+  return { points: scaledPoints, baseline, barWidth, highlightedIndex };
 }

@@ -8,12 +8,13 @@ export interface Statistics {
 }
 
 export function computeAverage(values: number[]): number {
+  const valueCount = values.length;
   let sum = 0;
   // An indexed loop: without a JIT, a callback per sample dominates the load time of a 7-day series.
-  for (let index = 0; index < values.length; index += 1) {
+  for (let index = 0; index < valueCount; index += 1) {
     sum += values[index]!;
   }
-  return sum / values.length;
+  return sum / valueCount;
 }
 
 /** Ignores gaps. Returns null when `series` has no value. */

@@ -31,7 +31,7 @@ export function captureWidgetData(runtime: Runtime, chart: Chart): WidgetData | 
     unit: [unit, chart.valueCaption].filter(Boolean).join(' '),
     change: change?.arrowText ?? '',
     changeTone: change?.tone ?? 'neutral',
-    chart: { kind: chart.kind, color: chart.color, highlightedIndex: -1, ...createChartGeometry(chart) },
+    chart: { kind: chart.kind, color: chart.color, ...createChartGeometry(chart) },
     // A problem can quote the query, which must stay out of the shared document.
     spokenSummary: createSpokenSummary({ ...chart, problem: null }),
     snapshotAt: chart.updatedAt,

@@ -8,7 +8,7 @@ function createDailySeries(values: (number | null)[]): Series {
   return {
     xKind: 'time',
     bucket: 'day',
-    points: values.map((y, index) => ({ x: new Date(2027, 0, 8 + index).getTime(), y })),
+    points: values.map((y, index) => ({ x: new Date(new Date().getFullYear(), 0, 8 + index).getTime(), y })),
   };
 }
 

@@ -68,3 +68,13 @@ test('every coordinate lies between 0 and 1', () => {
     { seed: 1 },
   );
 });
+
+test('the highest category is highlighted', () => {
+  const { series } = createChart([2, 9, 4]);
+
+  const geometry = createChartGeometry(
+    createChart([], { kind: 'bar', series: { ...series, xKind: 'category' } }),
+  );
+
+  expect(geometry.highlightedIndex).toBe(1);
+});
