@@ -50,3 +50,8 @@ textarea {
   scrollbar-width: none;
   -webkit-tap-highlight-color: transparent;
 }
+
+/* A browser ignores cursorColor, and would draw the SQL input's caret as transparent as its text. */
+textarea {
+  caret-color: #1fae77;
+}
