@@ -25,15 +25,21 @@ export function useScrub(targets: ScrubTarget[]) {
     'worklet';
     touchX.set(null);
   };
-  const callbacks = { onActivate: followTouch, onUpdate: followTouch, onDeactivate: releaseTouch };
 
   // One pan cannot do both: with activateAfterLongPress, it fails on any movement during the hold.
-  const holdGesture = usePanGesture({ ...callbacks, activateAfterLongPress: HOLD_DURATION_MS });
+  const holdGesture = usePanGesture({
+    activateAfterLongPress: HOLD_DURATION_MS,
+    onActivate: followTouch,
+    onUpdate: followTouch,
+    onDeactivate: releaseTouch,
+  });
   const dragGesture = usePanGesture({
-    ...callbacks,
     testID: 'scrub-drag',
     activeOffsetX: [-HORIZONTAL_ACTIVATION_DISTANCE, HORIZONTAL_ACTIVATION_DISTANCE],
     failOffsetY: [-VERTICAL_FAILURE_DISTANCE, VERTICAL_FAILURE_DISTANCE],
+    onActivate: followTouch,
+    onUpdate: followTouch,
+    onDeactivate: releaseTouch,
   });
   const gesture = useCompetingGestures(holdGesture, dragGesture);
 
