@@ -2,6 +2,13 @@ import { useRef } from 'react';
 
 import { useConfirm } from '../common/ConfirmProvider';
 
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 /** Wraps a sheet's `onClose` so that typed text is not lost to a stray swipe. */
 export function useDiscardGuard(onClose: () => void) {
   const confirm = useConfirm();
@@ -13,8 +20,7 @@ export function useDiscardGuard(onClose: () => void) {
   }
 
   async function requestClose() {
-    const options = { title: 'Discard your changes?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
-    if (!hasTypedRef.current || (await confirm({ ...options, isDestructive: true }))) {
+    if (!hasTypedRef.current || (await confirm(DISCARD_CONFIRMATION))) {
       close();
     }
   }

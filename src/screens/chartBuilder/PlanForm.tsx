@@ -1,14 +1,17 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { useConfirm } from '../../components/common/ConfirmProvider';
 import { ScreenFooter, ScreenScrollView } from '../../components/common/Screen';
 import { AppearanceFields } from '../../components/queryCharts/AppearanceFields';
 import { ChartPreview } from '../../components/queryCharts/ChartPreview';
 import { Disclosure } from '../../components/queryCharts/Disclosure';
 import { PendingPreview } from '../../components/queryCharts/PreviewFrame';
 import { useChartForm } from '../../components/queryCharts/useChartForm';
+import { DISCARD_CONFIRMATION } from '../../components/queryCharts/useDiscardGuard';
 import { SqlText } from '../../components/sql/SqlText';
 import {
   createChartPlan,
@@ -34,6 +37,17 @@ interface PlanFormProps {
   initialFilters: Filter[];
 }
 
+/** Asks before going back while `isDirty`. Adding the chart leaves by POP_TO, which needs no question. */
+function useBackConfirmation(isDirty: boolean): void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  usePreventRemove(isDirty, async ({ data: { action } }) => {
+    if (action.type === 'POP_TO' || (await confirm(DISCARD_CONFIRMATION))) {
+      navigation.dispatch(action);
+    }
+  });
+}
+
 export function PlanForm({ relation, initialFilters }: PlanFormProps) {
   const [choices, setChoices] = useState({ ...DEFAULT_CHOICES, filters: initialFilters });
   const { plan, axes, sql } = useMemo(() => {
@@ -46,6 +60,7 @@ export function PlanForm({ relation, initialFilters }: PlanFormProps) {
   const { form, previewSettings } = useChartForm(createDefaultSettings(axes));
   const addChart = useAddChart();
   const defaultTitle = suggestPlanTitle(plan);
+  useBackConfirmation(form.formState.isDirty);
 
   function saveChart(settings: ChartSettings) {
     if (run) {
