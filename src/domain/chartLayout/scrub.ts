@@ -17,7 +17,7 @@ export interface ScrubTarget {
 /** Names a point more fully than the axis does, such as "Today 01:12" or "Sat 9 Jan". */
 export function formatScrubCaption(point: SeriesPoint, series: Series, nowMs: number): string {
   if (series.xKind !== 'time' || series.bucket === 'week' || series.bucket === 'month') {
-    return formatX(point, series);
+    return formatX(point, series, nowMs);
   }
   const time = dayjs(point.x);
   const now = dayjs(nowMs);

@@ -32,7 +32,7 @@ function createPointTicks({ series, scaleX }: XLabelOptions, minDistance: number
   for (const point of [...series.points].reverse()) {
     if (previousX - scaleX(point.x) >= minDistance) {
       previousX = scaleX(point.x);
-      ticks.unshift({ value: point.x, label: formatX(point, series).replace('week of ', '') });
+      ticks.unshift({ value: point.x, label: formatX(point, series, point.x).replace('week of ', '') });
     }
   }
   return ticks;

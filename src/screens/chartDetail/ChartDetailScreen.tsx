@@ -70,5 +70,5 @@ export function ChartDetailScreen({ route }: RootScreenProps<'ChartDetail'>) {
       </UnavailableChart>
     );
   }
-  return <ChartDetail key={`${connectionId}/${chartId}`} chart={chart} connectionLabel={connection.label} />;
+  return <ChartDetail chart={chart} connectionLabel={connection.label} />;
 }

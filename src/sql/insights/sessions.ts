@@ -3,7 +3,8 @@ import type { SqlStatement } from '../../types/sql';
 /**
  * Counts the server's client backends by state, and lists this database's busy sessions together with
  * every process that blocks one. It takes no table lock. Timestamps travel inside JSON, where they are
- * ISO 8601 with microseconds under any DateStyle.
+ * ISO 8601 with microseconds under any DateStyle. Brief queries of the current role are left out: they are the
+ * app's own refresh, which runs at the same moment.
  */
 export function buildSessionsStatement(): SqlStatement {
   return {
@@ -16,6 +17,7 @@ busy as (
   select * from activity
   where datname = current_database() and pid <> pg_catalog.pg_backend_pid() and state <> 'idle'
     and (backend_type = 'client backend' or cardinality(blocker_pids) > 0)
+    and (usename <> current_user or query_start < now() - interval '1 second' or cardinality(blocker_pids) > 0)
 ),
 clients as (select * from activity where backend_type = 'client backend')
 select

@@ -12,6 +12,10 @@ interface SessionActionsProps {
 }
 
 export function SessionActions({ session, isDisabled, onSignal }: SessionActionsProps) {
+  // Without backendStart, the session could not be told from a later one with the same pid.
+  if (session.backendStart === null) {
+    return null;
+  }
   const isCancellable = canCancelQuery(session);
   return (
     <View style={styles.actions}>

@@ -18,7 +18,7 @@ const PAGE_SIZE = 10;
 
 export function SessionList({ sessions }: { sessions: RankedSession[] }) {
   const isOnline = useIsOnline();
-  const { requestSignal, isPending, failure, dismissFailure } = useSessionSignal();
+  const { requestSignal, isPending, failureNotice, dismissFailure } = useSessionSignal();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [selectedSession, setSelectedSession] = useState<RankedSession | null>(null);
   const closeSheet = () => setSelectedSession(null);
@@ -36,7 +36,9 @@ export function SessionList({ sessions }: { sessions: RankedSession[] }) {
 
   return (
     <>
-      {failure && <Banner tone="danger" {...failure} action={{ label: 'OK', onPress: dismissFailure }} />}
+      {failureNotice && (
+        <Banner tone="danger" {...failureNotice} action={{ label: 'OK', onPress: dismissFailure }} />
+      )}
       <ListGroup>
         {sessions.length === 0 && (
           <ListRow

@@ -14,10 +14,10 @@ import {
 import { useStatementStatistics } from '../../../hooks/useInsights';
 import { SLOW_QUERY_MEAN_MS } from '../../../sql/presetMetrics';
 import { formatPlural } from '../../../utils/formatNumber';
-import { formatDuration } from '../../../utils/formatTime';
 import { InsightSection } from './InsightSection';
 import { RankedRow } from './RankedRow';
 import { StatementSheet } from './StatementSheet';
+import { formatStatementTime } from './statementText';
 
 const ORDER_OPTIONS = [
   { value: 'meanTimeMs', label: 'Mean time' },
@@ -27,7 +27,9 @@ const ORDER_OPTIONS = [
 function describeStatement(statement: StatementStatistics, order: StatementOrder): string {
   const { callCount, meanTimeMs, totalTimeMs, databaseTimeMs } = statement;
   const otherTime =
-    order === 'meanTimeMs' ? `${formatDuration(totalTimeMs)} total` : `${formatDuration(meanTimeMs)} mean`;
+    order === 'meanTimeMs'
+      ? `${formatStatementTime(totalTimeMs)} total`
+      : `${formatStatementTime(meanTimeMs)} mean`;
   const share = formatValue((100 * totalTimeMs) / databaseTimeMs, { kind: 'percent' }).text;
   return `${formatPlural(callCount, 'call')} · ${otherTime} · ${share} of query time`;
 }
@@ -55,7 +57,7 @@ export function SlowQueryInsights() {
                   key={statement.id}
                   title={createSqlPreview(statement.query)}
                   titleVariant="mono"
-                  valueText={formatDuration(statement[order])}
+                  valueText={formatStatementTime(statement[order])}
                   segments={[
                     {
                       value: statement[order],

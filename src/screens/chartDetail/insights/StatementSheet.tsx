@@ -2,10 +2,10 @@ import { Banner } from '../../../components/common/Banner';
 import { Sheet } from '../../../components/common/Sheet';
 import type { StatementStatistics } from '../../../domain/insights/statementStatistics';
 import { formatPlural } from '../../../utils/formatNumber';
-import { formatDuration } from '../../../utils/formatTime';
 import { FigureCard } from '../FigureCard';
 import { CopySqlButton } from './CopySqlButton';
 import { SqlBlock } from './SqlBlock';
+import { formatStatementTime } from './statementText';
 
 interface StatementSheetProps {
   /** Null closes the sheet. */
@@ -26,9 +26,9 @@ export function StatementSheet({ statement, onClose }: StatementSheetProps) {
         <>
           <FigureCard
             figures={[
-              { label: 'Mean', text: formatDuration(statement.meanTimeMs) },
-              { label: 'Slowest', text: formatDuration(statement.maxTimeMs) },
-              { label: 'Total', text: formatDuration(statement.totalTimeMs) },
+              { label: 'Mean', text: formatStatementTime(statement.meanTimeMs) },
+              { label: 'Slowest', text: formatStatementTime(statement.maxTimeMs) },
+              { label: 'Total', text: formatStatementTime(statement.totalTimeMs) },
             ]}
           />
           {statement.isQueryTruncated && (

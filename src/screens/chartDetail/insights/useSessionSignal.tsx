@@ -42,7 +42,7 @@ export function useSessionSignal() {
   const { mutate, isPending, error, variables, reset } = useSignalSession();
 
   async function requestSignal(session: Session, signal: SessionSignal) {
-    const { title, effect, confirmLabel, cancelLabel, success } = SIGNAL_TEXTS[signal];
+    const { title, effect, confirmLabel, cancelLabel, success, failure } = SIGNAL_TEXTS[signal];
     const isConfirmed = await confirm({
       title,
       message: `“${session.name}” (process ${session.pid}) ${effect}`,
@@ -54,14 +54,18 @@ export function useSessionSignal() {
     if (isConfirmed) {
       mutate(
         { session, signal },
-        { onSuccess: outcome => showToast(outcome === 'signalled' ? success : NO_SIGNAL_MESSAGES[outcome]) },
+        {
+          onSuccess: outcome => showToast(outcome === 'signalled' ? success : NO_SIGNAL_MESSAGES[outcome]),
+          // The banner with the reason may be scrolled out of view.
+          onError: () => showToast(failure, { isError: true }),
+        },
       );
     }
   }
 
-  const failure =
+  const failureNotice =
     error && variables
       ? { title: SIGNAL_TEXTS[variables.signal].failure, message: describeSignalError(error) }
       : null;
-  return { requestSignal, isPending, failure, dismissFailure: reset };
+  return { requestSignal, isPending, failureNotice, dismissFailure: reset };
 }
