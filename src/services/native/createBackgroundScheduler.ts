@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { BackgroundScheduler } from '../widgets';
 
@@ -5,11 +6,15 @@ const MINIMUM_INTERVAL_MINUTES = 15;
 
 export function createBackgroundScheduler(): BackgroundScheduler {
   let registeredTask: (() => Promise<void>) | undefined;
+  let isConfigured = false;
+  let isRunning = false;
 
   async function runTask(taskId: string): Promise<void> {
+    isRunning = true;
     try {
       await registeredTask?.();
     } finally {
+      isRunning = false;
       BackgroundFetch.finish(taskId);
     }
   }
@@ -19,6 +24,11 @@ export function createBackgroundScheduler(): BackgroundScheduler {
   }
 
   async function start(): Promise<void> {
+    // On Android, `configure` ends the run in progress and replaces the scheduled job.
+    if (isConfigured || isRunning) {
+      return;
+    }
+    isConfigured = true;
     try {
       await BackgroundFetch.configure(
         {
@@ -32,6 +42,7 @@ export function createBackgroundScheduler(): BackgroundScheduler {
         BackgroundFetch.finish,
       );
     } catch (error) {
+      isConfigured = false;
       // iOS rejects while Background App Refresh is off. That is a setting, which `isAvailable` reports.
       if (await isAvailable()) {
         throw error;
@@ -46,10 +57,14 @@ export function createBackgroundScheduler(): BackgroundScheduler {
         timeout ? BackgroundFetch.finish(taskId) : runTask(taskId),
       );
       // iOS holds the run that launched the process until `configure` is called, which also schedules runs.
-      void start();
+      if (Platform.OS === 'ios') {
+        void start();
+      }
     },
     start,
     async stop() {
+      isConfigured = false;
+      isRunning = false;
       await BackgroundFetch.stop();
     },
     isAvailable,

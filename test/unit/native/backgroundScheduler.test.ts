@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { createBackgroundScheduler } from '../../../src/services/native/createBackgroundScheduler';
 
@@ -7,6 +8,7 @@ jest.mock('react-native-background-fetch', () => ({
   finish: jest.fn(),
   registerHeadlessTask: jest.fn(),
   status: jest.fn(),
+  stop: jest.fn(),
 }));
 
 const STATUS_DENIED = 1;
@@ -20,6 +22,7 @@ function registerTask(task) {
 }
 
 beforeEach(() => jest.resetAllMocks());
+afterEach(() => jest.restoreAllMocks());
 
 test('a run is finished only after the task', async () => {
   const steps = [];
@@ -60,4 +63,44 @@ test('start rejects when scheduling fails for another reason', async () => {
   BackgroundFetch.status.mockResolvedValue(BackgroundFetch.STATUS_AVAILABLE);
 
   await expect(createBackgroundScheduler().start()).rejects.toThrow('Scheduler failed');
+});
+
+test('a headless run on Android leaves its job in place', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const scheduler = createBackgroundScheduler();
+  scheduler.registerTask(scheduler.start);
+
+  await BackgroundFetch.registerHeadlessTask.mock.calls[0][0]({ taskId: 'run-1', timeout: false });
+
+  expect(BackgroundFetch.configure).not.toHaveBeenCalled();
+});
+
+test('a second start leaves the job in place', async () => {
+  const scheduler = createBackgroundScheduler();
+  await scheduler.start();
+
+  await scheduler.start();
+
+  expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
+});
+
+test('start schedules again after stop', async () => {
+  const scheduler = createBackgroundScheduler();
+  await scheduler.start();
+  await scheduler.stop();
+
+  await scheduler.start();
+
+  expect(BackgroundFetch.configure).toHaveBeenCalledTimes(2);
+});
+
+test('start tries again after the system refused', async () => {
+  BackgroundFetch.configure.mockRejectedValueOnce(new Error('1'));
+  BackgroundFetch.status.mockResolvedValue(STATUS_DENIED);
+  const scheduler = createBackgroundScheduler();
+  await scheduler.start();
+
+  await scheduler.start();
+
+  expect(BackgroundFetch.configure).toHaveBeenCalledTimes(2);
 });
