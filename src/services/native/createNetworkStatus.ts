@@ -1,9 +1,9 @@
-import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
 import type { NetworkStatus } from '../index';
 
-/** An unknown state counts as online, so that it never blocks a request. */
+/** An unknown state counts as online, so that it never blocks a request. `isConnected` is false for it. */
 function isStateOnline(state: NetInfoState): boolean {
-  return state.isConnected !== false;
+  return state.type !== NetInfoStateType.none;
 }
 
 export function createNetworkStatus(): NetworkStatus {
