@@ -86,7 +86,6 @@ const useStyles = createThemedStyles(colors => ({
     ...typography.mono,
     lineHeight: 22,
     padding: spacing.lg,
-    paddingTop: spacing.lg,
     includeFontPadding: false,
   },
   input: {

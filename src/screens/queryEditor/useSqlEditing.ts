@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ComponentRef } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, Platform, type TextInput } from 'react-native';
 import { insertKey, type SqlEdit, type TextSelection } from '../../domain/queries/keyInsertion';
 import { straightenTypedPunctuation } from '../../domain/queries/smartPunctuation';
 
@@ -15,7 +15,9 @@ export function useSqlEditing(sql: string, onChangeSql: (sql: string) => void) {
     const subscription = Keyboard.addListener('keyboardDidHide', () => {
       setIsEditing(false);
       // Android's back button hides the keyboard but keeps the focus, so the next tap would report no onFocus.
-      inputRef.current?.blur();
+      if (Platform.OS === 'android') {
+        inputRef.current?.blur();
+      }
     });
     return () => subscription.remove();
   }, []);
