@@ -3,23 +3,34 @@ import { duplicateSavedQuery } from '../../domain/queries/savedQueries';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { SavedQuery } from '../../store/records/savedQueries';
 import { useConfirm } from '../common/ConfirmProvider';
+import type { SwipeAction } from '../common/SwipeableRow';
 import { useToast } from '../common/ToastProvider';
 import { DependentList } from './DependentList';
 
-/** The actions that the Queries list and the Query Editor share. */
-export function useQueryActions() {
+interface QueryActionCallbacks {
+  onDuplicated?: (copy: SavedQuery) => void;
+  onDeleted?: () => void;
+}
+
+/** Duplicate and Delete, for a swiped row or a menu. Returns no actions without a saved `query`. */
+export function useQueryActions(
+  query: SavedQuery | null | undefined,
+  { onDuplicated, onDeleted }: QueryActionCallbacks = {},
+): SwipeAction[] {
   const runtime = useRuntime();
   const confirm = useConfirm();
   const showToast = useToast();
-
-  function duplicateQuery(query: SavedQuery): SavedQuery {
-    const copy = duplicateSavedQuery(runtime, query);
-    showToast(`Saved as “${copy.name}”`);
-    return copy;
+  if (!query) {
+    return [];
   }
 
-  /** Resolves with whether the user confirmed. */
-  async function deleteQuery(query: SavedQuery): Promise<boolean> {
+  const duplicateQuery = () => {
+    const copy = duplicateSavedQuery(runtime, query);
+    showToast(`Saved as “${copy.name}”`);
+    onDuplicated?.(copy);
+  };
+
+  const deleteQuery = async () => {
     const dependents = listQueryDependents(runtime, query);
     const isConfirmed = await confirm({
       title: 'Delete this query?',
@@ -30,9 +41,12 @@ export function useQueryActions() {
     });
     if (isConfirmed) {
       deleteSavedQuery(runtime, query);
+      onDeleted?.();
     }
-    return isConfirmed;
-  }
+  };
 
-  return { duplicateQuery, deleteQuery };
+  return [
+    { label: 'Duplicate', icon: 'content-copy', tone: 'blue', onPress: duplicateQuery },
+    { label: 'Delete', icon: 'trash-can-outline', tone: 'danger', onPress: deleteQuery },
+  ];
 }

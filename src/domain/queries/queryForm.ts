@@ -5,7 +5,7 @@ export const queryFormSchema = z.object({
   name: z
     .string()
     .trim()
-    .min(1, 'Name the query to save it')
+    .min(1, 'Enter a name')
     .max(MAX_QUERY_NAME_LENGTH, `Use ${MAX_QUERY_NAME_LENGTH} characters or fewer`),
   sql: z
     .string()

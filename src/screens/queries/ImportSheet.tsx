@@ -51,7 +51,7 @@ function describeFinishedImport({ importedCount, existingCount, skippedNames }: 
   const existingText = `${formatPlural(existingCount, 'snippet was', 'snippets were')} already here.`;
   if (importedCount > 0) {
     const title = `${formatPlural(importedCount, 'query', 'queries')} imported`;
-    return { title, message: existingCount > 0 ? existingText : 'Favourites stay favourites.' };
+    return { title, message: existingCount > 0 ? existingText : 'They are ready to run from the list.' };
   }
   if (existingCount > 0 || skippedNames.length > 0) {
     return { title: 'Nothing new to import', message: existingText };

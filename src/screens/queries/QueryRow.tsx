@@ -47,7 +47,7 @@ export const QueryRow = memo(function SavedQueryRow({ query, chart, onLongPress 
   const runtime = useRuntime();
   const canRun = useCanRunQueries();
   const requireEntitlement = useRequireEntitlement();
-  const { duplicateQuery, deleteQuery } = useQueryActions();
+  const swipeActions = useQueryActions(query);
   const hasDraft = useRuntimeSelector(({ stores }) => stores.queryDrafts.getRecord(query.id) !== undefined);
   const isRead = useMemo(() => classifySql(query.sql).isRead, [query.sql]);
 
@@ -86,13 +86,7 @@ export const QueryRow = memo(function SavedQueryRow({ query, chart, onLongPress 
 
   // The key keeps a recycled cell from showing another query's row swiped open.
   return (
-    <SwipeableRow
-      key={query.id}
-      actions={[
-        { label: 'Duplicate', icon: 'content-copy', tone: 'blue', onPress: () => duplicateQuery(query) },
-        { label: 'Delete', icon: 'trash-can-outline', tone: 'danger', onPress: () => deleteQuery(query) },
-      ]}
-    >
+    <SwipeableRow key={query.id} actions={swipeActions}>
       {accessibilityProps => (
         <ListRow
           {...accessibilityProps}

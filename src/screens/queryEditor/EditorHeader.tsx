@@ -1,27 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/common/AppText';
-import { BareTextInput } from '../../components/common/BareTextInput';
 import { IconButton } from '../../components/common/IconButton';
 import { HeaderRow } from '../../components/common/ScreenHeader';
 import { toggleFavorite } from '../../domain/queries/savedQueries';
-import type { QueryForm } from '../../hooks/useQueryForm';
 import { useRuntime } from '../../hooks/useRuntime';
-import { typography } from '../../theme/tokens';
 import { EditorMenu } from './EditorMenu';
+import { NameField } from './NameField';
 import type { QueryEditor } from './useQueryEditor';
 
-const STATUS_OVERLAP = 18;
-
-function getSaveStatus({ savedQuery, hasChanges }: QueryForm): string {
-  if (savedQuery) {
-    return hasChanges ? 'Unsaved changes' : 'Saved';
-  }
-  return hasChanges ? 'Draft' : 'New query';
-}
-
-/** The title is the name field, so renaming needs no other screen. */
 export function EditorHeader({ editor, onNameFocus }: { editor: QueryEditor; onNameFocus: () => void }) {
   const navigation = useNavigation();
   const runtime = useRuntime();
@@ -39,23 +25,7 @@ export function EditorHeader({ editor, onNameFocus }: { editor: QueryEditor; onN
   return (
     <HeaderRow>
       <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />
-      <View style={styles.titles}>
-        <BareTextInput
-          aria-label="Name"
-          placeholder="Name this query"
-          value={form.values.name}
-          onChangeText={name => form.changeField('name', name)}
-          onFocus={onNameFocus}
-          returnKeyType="done"
-          maxFontSizeMultiplier={1.5}
-          style={styles.name}
-        />
-        <View pointerEvents="none" style={styles.status}>
-          <AppText aria-live="polite" variant="caption" color={form.nameError ? 'danger' : 'secondaryText'}>
-            {form.nameError ?? getSaveStatus(form)}
-          </AppText>
-        </View>
-      </View>
+      <NameField form={form} onFocus={onNameFocus} />
       <IconButton
         icon={isFavorite ? 'star' : 'star-outline'}
         color={isFavorite ? 'warning' : 'text'}
@@ -67,15 +37,3 @@ export function EditorHeader({ editor, onNameFocus }: { editor: QueryEditor; onN
     </HeaderRow>
   );
 }
-
-const styles = StyleSheet.create({
-  titles: { flex: 1 },
-  // The status lies over the input's lower padding, which keeps the touch target 44 points high.
-  name: {
-    flex: undefined,
-    paddingBottom: STATUS_OVERLAP,
-    fontFamily: typography.heading.fontFamily,
-    fontSize: typography.heading.fontSize,
-  },
-  status: { marginTop: -STATUS_OVERLAP },
-});

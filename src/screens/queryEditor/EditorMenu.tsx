@@ -5,7 +5,6 @@ import { useToast } from '../../components/common/ToastProvider';
 import { useQueryActions } from '../../components/queries/useQueryActions';
 import type { QueryForm } from '../../hooks/useQueryForm';
 import { useRuntime } from '../../hooks/useRuntime';
-import type { SavedQuery } from '../../store/records/savedQueries';
 
 interface EditorMenuProps {
   form: QueryForm;
@@ -18,8 +17,11 @@ export function EditorMenu({ form, isOpen, onClose }: EditorMenuProps) {
   const { clipboard } = useRuntime().services;
   const confirm = useConfirm();
   const showToast = useToast();
-  const { duplicateQuery, deleteQuery } = useQueryActions();
   const { savedQuery, values, hasChanges } = form;
+  const savedQueryActions = useQueryActions(savedQuery, {
+    onDuplicated: copy => navigation.dispatch(StackActions.replace('QueryEditor', { queryId: copy.id })),
+    onDeleted: navigation.goBack,
+  });
 
   function copySql() {
     clipboard.setText(values.sql);
@@ -37,21 +39,6 @@ export function EditorMenu({ form, isOpen, onClose }: EditorMenuProps) {
     }
   }
 
-  function listSavedQueryActions(query: SavedQuery): SheetAction[] {
-    const openCopy = () =>
-      navigation.dispatch(StackActions.replace('QueryEditor', { queryId: duplicateQuery(query).id }));
-    async function deleteAndClose() {
-      if (await deleteQuery(query)) {
-        navigation.goBack();
-      }
-    }
-    const description = hasChanges ? 'Copies the saved version' : undefined;
-    return [
-      { label: 'Duplicate', description, icon: 'content-copy', tone: 'blue', onPress: openCopy },
-      { label: 'Delete', icon: 'trash-can-outline', tone: 'danger', onPress: deleteAndClose },
-    ];
-  }
-
   const actions: SheetAction[] = [
     { label: 'Copy SQL', icon: 'code-braces', tone: 'violet', disabled: values.sql === '', onPress: copySql },
     {
@@ -61,7 +48,7 @@ export function EditorMenu({ form, isOpen, onClose }: EditorMenuProps) {
       disabled: !hasChanges,
       onPress: discardChanges,
     },
-    ...(savedQuery ? listSavedQueryActions(savedQuery) : []),
+    ...savedQueryActions,
   ];
   return (
     <ActionSheet

@@ -38,7 +38,7 @@ export function ResultPanel({ editor, onGoToOffset }: ResultPanelProps) {
       {!pendingRun && success?.result && (
         <ResultBar editor={editor} outcome={success} result={success.result} />
       )}
-      <Card isPadded={false} style={[styles.grid, pendingRun && styles.staleGrid]}>
+      <Card isPadded={false} style={[styles.grid, pendingRun && success?.result && styles.staleGrid]}>
         {success?.result ? <ResultGrid key={success.finishedAt} result={success.result} /> : <GridSkeleton />}
       </Card>
     </View>

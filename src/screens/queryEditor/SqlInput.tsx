@@ -6,6 +6,7 @@ import type { TextSelection } from '../../domain/queries/keyInsertion';
 import { applyOpacity } from '../../theme/colors';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { radius, spacing, typography } from '../../theme/tokens';
+import { TRANSPARENT_TEXT_COLOR } from './transparentText';
 
 /** Both layers must break their lines at the same characters. Android's Text and TextInput differ by default. */
 const SHARED_TEXT_PROPS = { maxFontSizeMultiplier: 2, textBreakStrategy: 'simple' } as const;
@@ -90,8 +91,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   input: {
     ...StyleSheet.absoluteFill,
-    // Android reads the value of 'transparent', 0, as no colour and draws black.
-    color: '#FFFFFF00',
+    color: TRANSPARENT_TEXT_COLOR,
     textAlignVertical: 'top',
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -5,11 +5,10 @@ import { useConfirm } from '../../components/common/ConfirmProvider';
 import { SqlText } from '../../components/sql/SqlText';
 import type { WriteConfirmation } from '../../domain/queries/runQuery';
 import { useActiveConnection } from '../../hooks/useConnections';
-import type { ConfirmationReason } from '../../sql/userSql/classification';
 import { radius, spacing } from '../../theme/tokens';
 
-function describeReason(reason: ConfirmationReason, projectLabel: string): string {
-  const consequence = `It runs on ${projectLabel} and cannot be undone.`;
+function describeReason({ reason, hasOpenTransaction }: WriteConfirmation, projectLabel: string): string {
+  const consequence = `It runs on ${projectLabel}${hasOpenTransaction ? '' : ' and cannot be undone'}.`;
   switch (reason.kind) {
     case 'keyword':
       return `The query contains ${reason.name}. ${consequence}`;
@@ -27,17 +26,17 @@ function describeReason(reason: ConfirmationReason, projectLabel: string): strin
 export function useConfirmWrite(): (confirmation: WriteConfirmation) => Promise<boolean> {
   const confirm = useConfirm();
   const { label } = useActiveConnection();
-  return ({ sql, reason, hasOpenTransaction }) =>
+  return confirmation =>
     confirm({
       title: 'This changes data',
-      message: describeReason(reason, label),
+      message: describeReason(confirmation, label),
       detail: (
         <>
-          {hasOpenTransaction && (
+          {confirmation.hasOpenTransaction && (
             <Banner title="BEGIN has no COMMIT" message="The database will roll these changes back." />
           )}
           <Card style={styles.sql}>
-            <SqlText sql={sql.trim()} variant="monoSmall" />
+            <SqlText sql={confirmation.sql.trim()} variant="monoSmall" />
           </Card>
         </>
       ),

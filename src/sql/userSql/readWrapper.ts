@@ -1,11 +1,10 @@
 import { applyInsertions, type Insertion, type WrappedSql } from './insertions';
-import { buildResultEncoding, MAX_RESULT_ROWS } from './resultEncoding';
+import { buildResultEncoding, DISABLE_JIT_SQL, MAX_RESULT_ROWS } from './resultEncoding';
 import { splitStatements, type Statement } from './statements';
 
 export const STATEMENT_TIMEOUT_SECONDS = 30;
 
-// Compiling the 200-column encoding takes longer than running it, so JIT is off.
-const READ_PREFIX = `begin read only; set local statement_timeout = '${STATEMENT_TIMEOUT_SECONDS}s'; set local jit = off;\n`;
+const READ_PREFIX = `begin read only; set local statement_timeout = '${STATEMENT_TIMEOUT_SECONDS}s'; ${DISABLE_JIT_SQL}\n`;
 
 function isUtilityRead({ command }: Statement): boolean {
   return command === 'show' || command === 'explain';

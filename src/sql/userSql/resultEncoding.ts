@@ -1,5 +1,7 @@
 export const MAX_RESULT_ROWS = 1000;
 export const MAX_RESULT_COLUMNS = 200;
+/** Compiling the encoding of 200 columns takes longer than running it. */
+export const DISABLE_JIT_SQL = 'set local jit = off;';
 
 const SHORT_RESULT_ROWS = 10;
 const SHORT_RESULT_CELL_LENGTH = 100_000;

@@ -1,7 +1,7 @@
 import { isTransactionEnd } from './classification';
 import { applyInsertions, type Insertion, type WrappedSql } from './insertions';
 import { STATEMENT_TIMEOUT_SECONDS } from './readWrapper';
-import { buildResultEncoding, MAX_RESULT_ROWS } from './resultEncoding';
+import { buildResultEncoding, DISABLE_JIT_SQL, MAX_RESULT_ROWS } from './resultEncoding';
 import { getCommand, splitStatements, type Statement, type StatementToken } from './statements';
 
 /** The endpoint returns the last non-empty result, so a row with this column stands for an empty one. */
@@ -78,7 +78,11 @@ function wrapResultStatement(statement: Statement, isFirst: boolean): Omit<Wrapp
     return { insertions: isFirst ? [] : [noRowsMarker], resultFormat: 'raw' };
   }
   const insertions = wrapAsCte(statement, true);
-  return { insertions, resultFormat: insertions.length > 0 ? 'encoded' : 'none' };
+  if (insertions.length === 0) {
+    return { insertions, resultFormat: 'none' };
+  }
+  const jitSetting = { offset: statement.startOffset, text: `${DISABLE_JIT_SQL} ` };
+  return { insertions: [jitSetting, ...insertions], resultFormat: 'encoded' };
 }
 
 /** Wraps confirmed `sql` that has no syntax problem. Its result is that of the last statement before any COMMIT. */

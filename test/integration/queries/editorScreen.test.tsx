@@ -23,7 +23,7 @@ const waitUntilSent = () => waitFor(() => expect(getUserSqlRequests()).toHaveLen
 
 describe('saving', () => {
   test.each([
-    ['', 'select 1', 'Name the query to save it'],
+    ['', 'select 1', 'Enter a name'],
     ['a'.repeat(61), 'select 1', 'Use 60 characters or fewer'],
     ['Blank', ' ', 'Write some SQL first'],
   ])('the name %j with the SQL %j is refused with "%s"', async (name, sql, message) => {
