@@ -5,6 +5,7 @@ import {
   changeText,
   findButton,
   getSqlText,
+  openQuery,
   pressButton,
   runEditorSql,
   setUpQueryScreens,
@@ -82,11 +83,11 @@ describe('drafts', () => {
 
   test('an edit of a saved query survives going back and leaves the saved SQL alone', async () => {
     const { listQueries } = await renderQueries({ savedQueries: [SESSIONS] });
-    await pressButton(/^Sessions/);
+    await openQuery('Sessions');
     await changeText('SQL', 'select 42');
 
     await pressButton('Back');
-    await pressButton(/^Sessions/);
+    await openQuery('Sessions');
 
     expect(getSqlText()).toBe('select 42');
     expect(listQueries()).toMatchObject([SESSIONS]);
@@ -94,7 +95,7 @@ describe('drafts', () => {
 
   test('Run in the list runs the saved SQL, not the draft', async () => {
     await renderQueries({ savedQueries: [SESSIONS] });
-    await pressButton(/^Sessions/);
+    await openQuery('Sessions');
     await changeText('SQL', 'select 42');
     await pressButton('Back');
 
@@ -143,7 +144,7 @@ describe('running', () => {
   test('a purchase resumes the run', async () => {
     await renderEditor({ isSubscribed: false });
     await runEditorSql(SESSIONS.sql);
-    await screen.findByText(/39\.99/);
+    await screen.findAllByText(/39\.99/);
 
     await pressButton('Subscribe');
 
@@ -232,7 +233,7 @@ describe('running', () => {
 
     await pressButton('Run');
 
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Run' })).toBeDisabled());
+    await waitFor(() => expect(screen.getByLabelText('Run')).toBeDisabled());
   });
 });
 

@@ -14,8 +14,8 @@ function listRunLabels(): string[] {
   return screen.getAllByLabelText(/^Run /).map(button => button.props.accessibilityLabel);
 }
 
-async function performRowAction(name: RegExp, actionName: string): Promise<void> {
-  await fireEvent(await findButton(name), 'accessibilityAction', { nativeEvent: { actionName } });
+async function performRowAction(name: string, actionName: string): Promise<void> {
+  await fireEvent(await screen.findByText(name), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 async function addChartWithWidget({ runtime, connection }: TestRuntime): Promise<void> {
@@ -50,7 +50,7 @@ test.each([
 ])('after running %s the list shows the last run', async (sql, lastRunText) => {
   await renderQueries({ savedQueries: [{ name: 'Report', sql }] });
   await pressButton('Run Report');
-  await findButton(/^(Share|Line 1)/);
+  await screen.findByText(/^(Share|Line 1)$/);
 
   await pressButton('Back');
 
@@ -71,7 +71,7 @@ test('each duplicate gets a name of its own', async () => {
     savedQueries: [SESSIONS, { ...SESSIONS, name: 'Sessions copy' }],
   });
 
-  await performRowAction(/^Sessions(?! copy)/, 'Duplicate');
+  await performRowAction('Sessions', 'Duplicate');
 
   expect(listQueries().find(query => query.name === 'Sessions copy 2')).toMatchObject({ sql: SESSIONS.sql });
 });
@@ -79,7 +79,7 @@ test('each duplicate gets a name of its own', async () => {
 test('the delete confirmation names the chart and the widget', async () => {
   await renderQueries({ prepare: addChartWithWidget });
 
-  await performRowAction(/^Session count/, 'Delete');
+  await performRowAction('Session count', 'Delete');
 
   expect(await screen.findByText('This chart is deleted too')).toBeOnTheScreen();
   expect(screen.getByText('Session count (small)')).toBeOnTheScreen();
@@ -87,7 +87,7 @@ test('the delete confirmation names the chart and the widget', async () => {
 
 test('deleting a query removes its chart', async () => {
   const { runtime } = await renderQueries({ prepare: addChartWithWidget });
-  await performRowAction(/^Session count/, 'Delete');
+  await performRowAction('Session count', 'Delete');
 
   await pressButton('Delete');
 

@@ -8,15 +8,19 @@ type RenderOptions = Partial<Parameters<typeof renderApp>[0]> & {
   savedQueries?: Parameters<typeof createSavedQuery>[2][];
 };
 
-export const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
+export const findButton = (label: string) => screen.findByLabelText(label);
 export const getSqlText = () => screen.getByLabelText('SQL').props.value;
 
 export async function changeText(label: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await findButton(name));
+export async function pressButton(label: string): Promise<void> {
+  await fireEvent.press(await findButton(label));
+}
+
+export async function openQuery(name: string): Promise<void> {
+  await fireEvent.press(await screen.findByText(name));
 }
 
 export async function runEditorSql(sql: string): Promise<void> {
