@@ -27,7 +27,8 @@ function startChild(packageName: string, commandArguments: string[]): ChildProce
     // Vite exits when its standard input closes, so it gets a pipe that stays open.
     stdio: ['pipe', 'inherit', 'inherit'],
   });
-  process.on('exit', () => child.kill());
+  // Vite outlives SIGTERM while it is optimising dependencies.
+  process.on('exit', () => child.kill('SIGKILL'));
   return child;
 }
 

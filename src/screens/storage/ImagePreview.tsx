@@ -41,7 +41,7 @@ export function ImagePreview({ uri, name, onError }: ImagePreviewProps) {
           >
             <Animated.View style={[styles.fill, animatedStyle]}>
               <Image
-                alt={name}
+                accessible
                 aria-label={name}
                 source={{ uri }}
                 resizeMode="contain"
