@@ -18,6 +18,9 @@ const TYPE_CHARACTER_WIDTH = 0.6 * TYPE_FONT_SIZE;
 const NAME_CHARACTER_WIDTH = 8;
 /** The length of a uuid, so that keys and timestamps show in full. */
 const MAX_CHARACTER_COUNT = 36;
+/** Text this long is read in the cell sheet anyway, so its column leaves room for others. */
+const LONG_TEXT_LENGTH = 60;
+const LONG_TEXT_CHARACTER_COUNT = 24;
 const MAX_COLUMN_WIDTH_RATIO = 0.85;
 const MAX_PINNED_WIDTH_RATIO = 0.4;
 /** Absorbs rounding to device pixels, which would otherwise replace the last characters with an ellipsis. */
@@ -50,7 +53,7 @@ function countCharacterCells(text: string): number {
 
 function findLongestText(rows: GridCell[][], columnIndex: number): string {
   let longestText = '';
-  for (let rowIndex = 0; rowIndex < rows.length && longestText.length < MAX_CHARACTER_COUNT; rowIndex += 1) {
+  for (let rowIndex = 0; rowIndex < rows.length && longestText.length < LONG_TEXT_LENGTH; rowIndex += 1) {
     const text = rows[rowIndex]![columnIndex]?.text;
     if (text && text.length > longestText.length) {
       longestText = text;
@@ -64,10 +67,12 @@ function measureColumn(column: GridColumn, longestText: string, options: GridLay
   const nameWidth = countCharacterCells(column.name) * NAME_CHARACTER_WIDTH;
   const typeWidth = countCharacterCells(column.typeName ?? '') * TYPE_CHARACTER_WIDTH;
   const characterCount = Math.max(PLACEHOLDER_LENGTH, countCharacterCells(longestText));
+  const maxCharacterCount =
+    longestText.length < LONG_TEXT_LENGTH ? MAX_CHARACTER_COUNT : LONG_TEXT_CHARACTER_COUNT;
   const contentWidth = Math.max(
     nameWidth + iconCount * (ICON_SIZE + ICON_GAP),
     typeWidth,
-    Math.min(MAX_CHARACTER_COUNT, characterCount) * CELL_CHARACTER_WIDTH,
+    Math.min(maxCharacterCount, characterCount) * CELL_CHARACTER_WIDTH,
   );
   const width = contentWidth * options.fontScale + 2 * CELL_PADDING + ROUNDING_ALLOWANCE;
   return Math.ceil(

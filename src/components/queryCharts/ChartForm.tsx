@@ -9,6 +9,7 @@ import { Button } from '../common/Button';
 import { AppearanceFields } from './AppearanceFields';
 import { AxisFields } from './AxisFields';
 import { ChartPreview } from './ChartPreview';
+import { PreviewFrame } from './PreviewFrame';
 import { useChartForm } from './useChartForm';
 
 interface ChartFormProps {
@@ -18,7 +19,9 @@ interface ChartFormProps {
   /** Null until the query has a result. Only the appearance can be changed until then. */
   source: ChartSource | null;
   /** Stands in for the preview while `source` is null. */
-  placeholder?: ReactNode;
+  renderFallback?: (settings: ChartSettings) => ReactNode;
+  /** Shown below the preview. */
+  notice?: ReactNode;
   onType: () => void;
   onSubmit: (settings: ChartSettings) => void;
 }
@@ -28,7 +31,8 @@ export function ChartForm({
   initialSettings,
   queryName,
   source,
-  placeholder,
+  renderFallback,
+  notice,
   onType,
   onSubmit,
 }: ChartFormProps) {
@@ -38,23 +42,27 @@ export function ChartForm({
     const repairedAxes = repairAxes(chosenAxes, source?.columns ?? []);
     return { axes: repairedAxes, reading: source && readChartData(source, repairedAxes ?? chosenAxes) };
   }, [source, chosenAxes]);
+  const settings = { ...previewSettings, ...axes };
   const losesHistory =
     mode === 'edit' && initialSettings.kind === 'number' && axes && isHistoryDiscarded(initialSettings, axes);
 
   return (
     <>
-      {reading ? (
-        <ChartPreview settings={{ ...previewSettings, ...axes }} defaultTitle={queryName} reading={reading} />
-      ) : (
-        placeholder
-      )}
+      <PreviewFrame parentColor="surface">
+        {reading ? (
+          <ChartPreview settings={settings} defaultTitle={queryName} reading={reading} />
+        ) : (
+          renderFallback?.(settings)
+        )}
+      </PreviewFrame>
+      {notice}
       {source && axes && <AxisFields columns={source.columns} axes={axes} onChange={setChosenAxes} />}
       {losesHistory && <Banner icon="history" title="A different column starts a new history." />}
       <AppearanceFields control={form.control} defaultTitle={queryName} onType={onType} />
       <Button
         label={mode === 'add' ? 'Add to dashboard' : 'Save changes'}
         disabled={form.formState.isSubmitSuccessful}
-        onPress={form.handleSubmit(settings => onSubmit({ ...settings, ...axes }))}
+        onPress={form.handleSubmit(values => onSubmit({ ...values, ...axes }))}
       />
     </>
   );

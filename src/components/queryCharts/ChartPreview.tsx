@@ -8,11 +8,13 @@ import { presentChart } from '../../domain/queryCharts/presentChart';
 import type { ChartReading } from '../../domain/queryCharts/readChartData';
 import type { ChartSettings } from '../../store/records/queryCharts';
 import { spacing } from '../../theme/tokens';
-import type { Chart, Series } from '../../types/chart';
+import type { Chart, SeriesPoint } from '../../types/chart';
 import { Sparkline } from '../charts/Sparkline';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { PLOT_HEIGHT, PreviewFrame, PreviewMessage } from './PreviewFrame';
+import { PLOT_HEIGHT, PreviewMessage } from './PreviewFrame';
+
+const MAX_LABELLED_BAR_COUNT = 6;
 
 interface ChartPreviewProps {
   settings: ChartSettings;
@@ -20,30 +22,35 @@ interface ChartPreviewProps {
   reading: ChartReading;
 }
 
-/** Returns the labels of the first and last points, and between them that of the middle one if it is there. */
-function listAxisLabels(series: Series): string[] {
-  const { points } = series;
+/** Returns the first and last points, and the middle one if it lies at the centre of the axis. */
+function listAxisPoints(points: SeriesPoint[]): SeriesPoint[] {
   const [first, middle, last] = [points[0]!, points[Math.floor((points.length - 1) / 2)]!, points.at(-1)!];
   const isMiddleCentred = Math.abs((middle.x - first.x) / (last.x - first.x) - 0.5) < 0.05;
-  const labelledPoints = new Set(isMiddleCentred ? [first, middle, last] : [first, last]);
-  return [...labelledPoints].map(point => formatX(point, series));
+  return [...new Set(isMiddleCentred ? [first, middle, last] : [first, last])];
 }
 
 function Plot({ chart }: { chart: Chart }) {
-  const labels = listAxisLabels(chart.series);
+  const { points } = chart.series;
+  const isEvenlySpaced = chart.series.xKind === 'category' || points.length <= 2;
+  const labelsEachBar = chart.kind === 'bar' && isEvenlySpaced && points.length <= MAX_LABELLED_BAR_COUNT;
+  const labelledPoints = labelsEachBar ? points : listAxisPoints(points);
   return (
     <View style={styles.plot}>
-      <Sparkline chart={chart} height={PLOT_HEIGHT} />
-      <View style={[styles.axis, labels.length === 1 && styles.centredAxis]}>
-        {labels.map((label, index) => (
+      <Sparkline chart={chart} height={PLOT_HEIGHT} variant={chart.kind === 'bar' ? 'inline' : 'card'} />
+      <View style={styles.axis}>
+        {labelledPoints.map((point, index) => (
           <AppText
             key={index}
             variant="caption"
             color="secondaryText"
             numberOfLines={1}
-            style={styles.shrinking}
+            style={[
+              styles.axisLabel,
+              !labelsEachBar && index === 0 && styles.firstLabel,
+              !labelsEachBar && index === labelledPoints.length - 1 && styles.lastLabel,
+            ]}
           >
-            {label}
+            {formatX(point, chart.series)}
           </AppText>
         ))}
       </View>
@@ -69,7 +76,7 @@ export function ChartPreview({ settings, defaultTitle, reading }: ChartPreviewPr
   const caption = [unit, chart.valueCaption].filter(Boolean).join(' · ');
 
   return (
-    <PreviewFrame>
+    <>
       <View
         accessible
         role="img"
@@ -102,7 +109,7 @@ export function ChartPreview({ settings, defaultTitle, reading }: ChartPreviewPr
           {note}
         </AppText>
       ))}
-    </PreviewFrame>
+    </>
   );
 }
 
@@ -114,7 +121,9 @@ const styles = StyleSheet.create({
   number: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   historyNote: { maxWidth: 220, textAlign: 'center' },
   plot: { marginTop: spacing.sm, gap: 6 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  centredAxis: { justifyContent: 'center' },
+  axis: { flexDirection: 'row' },
+  axisLabel: { flex: 1, textAlign: 'center' },
+  firstLabel: { textAlign: 'left' },
+  lastLabel: { textAlign: 'right' },
   note: { marginTop: spacing.sm },
 });

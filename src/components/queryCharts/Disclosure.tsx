@@ -42,5 +42,5 @@ const useStyles = createThemedStyles(colors => ({
   disclosure: { borderTopWidth: 1, borderColor: colors.border },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
   label: { flex: 1 },
-  content: { gap: spacing.md },
+  content: { gap: spacing.md, paddingBottom: spacing.sm },
 }));

@@ -1,14 +1,19 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { createChartSource } from '../../domain/queryCharts/chartRuns';
 import { updateQueryChart } from '../../domain/queryCharts/saveQueryChart';
-import { useChartRun } from '../../hooks/useChartRun';
+import { useChartRun, type ChartRunState } from '../../hooks/useChartRun';
 import { useRecord } from '../../hooks/useRecords';
 import { useRuntime } from '../../hooks/useRuntime';
-import type { QueryChart } from '../../store/records/queryCharts';
+import type { ChartSettings, QueryChart } from '../../store/records/queryCharts';
 import type { SavedQuery } from '../../store/records/savedQueries';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
+import { Banner } from '../common/Banner';
 import { Sheet } from '../common/Sheet';
+import { Skeleton, SkeletonGroup } from '../common/Skeleton';
 import { ChartForm } from './ChartForm';
+import { ChartPreview } from './ChartPreview';
 import { PendingPreview } from './PreviewFrame';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -25,19 +30,56 @@ interface EditFormProps {
   onSaved: () => void;
 }
 
+/** Stands in for the type and column controls, which need a fresh result. */
+function RunNotice({ state }: { state: ChartRunState }) {
+  switch (state.status) {
+    case 'succeeded':
+      return null;
+    case 'running':
+      return (
+        <SkeletonGroup label="Loading columns" style={styles.skeleton}>
+          <Skeleton height={MIN_TOUCH_SIZE} borderRadius={radius.pill} />
+          <Skeleton width="50%" height={36} borderRadius={radius.pill} />
+        </SkeletonGroup>
+      );
+    case 'waiting':
+      return <Banner title="Type and columns need a fresh result" message={state.message} />;
+    case 'failed':
+      return (
+        <Banner tone="danger" title={state.message} action={{ label: 'Try again', onPress: state.retry }} />
+      );
+  }
+}
+
 /** Runs the query, because the stored result holds only the two columns that are drawn. */
 function EditForm({ chart, query, onType, onSaved }: EditFormProps) {
   const runtime = useRuntime();
   const state = useChartRun(query.sql);
   const run = state.status === 'succeeded' ? state.run : null;
   const source = useMemo(() => run && createChartSource(run.result), [run]);
+  const storedData = useRecord(runtime.stores.chartResults, chart.id)?.data;
+
+  function renderFallback(settings: ChartSettings) {
+    if (storedData) {
+      return (
+        <ChartPreview
+          settings={settings}
+          defaultTitle={query.name}
+          reading={{ data: storedData, problem: null }}
+        />
+      );
+    }
+    return state.status !== 'succeeded' && <PendingPreview state={state} />;
+  }
+
   return (
     <ChartForm
       mode="edit"
       initialSettings={chart}
       queryName={query.name}
       source={source}
-      placeholder={state.status !== 'succeeded' && <PendingPreview state={state} />}
+      renderFallback={renderFallback}
+      notice={storedData && <RunNotice state={state} />}
       onType={onType}
       onSubmit={settings => {
         updateQueryChart(runtime, chart.id, settings, run);
@@ -58,3 +100,5 @@ export function EditChartSheet({ chartId, onClose }: EditChartSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.xxl, paddingBottom: spacing.xs } });

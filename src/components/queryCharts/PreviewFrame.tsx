@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import type { ChartRunState } from '../../hooks/useChartRun';
 import { createThemedStyles } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { Skeleton, SkeletonGroup } from '../common/Skeleton';
 
@@ -15,9 +16,15 @@ export const PLOT_HEIGHT = 104;
 const FRAME_HEIGHT = 216;
 const SKELETON_BAR_HEIGHTS = [44, 56, 50, 68, 62, 42, 74, 82, 70, 90, 66, 100];
 
-export function PreviewFrame({ children }: { children: ReactNode }) {
+interface PreviewFrameProps {
+  /** The colour behind the frame, which the frame contrasts with. */
+  parentColor: 'background' | 'surface';
+  children: ReactNode;
+}
+
+export function PreviewFrame({ parentColor, children }: PreviewFrameProps) {
   const styles = useStyles();
-  return <View style={styles.frame}>{children}</View>;
+  return <Card style={[styles.frame, parentColor === 'surface' && styles.inset]}>{children}</Card>;
 }
 
 interface PreviewMessageProps {
@@ -29,18 +36,16 @@ interface PreviewMessageProps {
 export function PreviewMessage({ message, isError = false, onRetry }: PreviewMessageProps) {
   const styles = useStyles();
   return (
-    <PreviewFrame>
-      <View style={styles.message}>
-        <IconBox
-          icon={isError ? 'alert-circle-outline' : 'chart-box-outline'}
-          tone={isError ? 'danger' : 'secondaryText'}
-        />
-        <AppText role={isError ? 'alert' : undefined} color="secondaryText" style={styles.messageText}>
-          {message}
-        </AppText>
-        {onRetry && <Button label="Try again" variant="outlined" isCompact onPress={onRetry} />}
-      </View>
-    </PreviewFrame>
+    <View style={styles.message}>
+      <IconBox
+        icon={isError ? 'alert-circle-outline' : 'chart-box-outline'}
+        tone={isError ? 'danger' : 'secondaryText'}
+      />
+      <AppText role={isError ? 'alert' : undefined} color="secondaryText" style={styles.messageText}>
+        {message}
+      </AppText>
+      {onRetry && <Button label="Try again" variant="outlined" isCompact onPress={onRetry} />}
+    </View>
   );
 }
 
@@ -54,29 +59,21 @@ export function PendingPreview({ state }: { state: Exclude<ChartRunState, { stat
     return <PreviewMessage message={state.message} />;
   }
   return (
-    <PreviewFrame>
-      <SkeletonGroup label="Loading preview" style={styles.skeleton}>
-        <Skeleton width="40%" />
-        <Skeleton width="22%" height={24} />
-        <View style={styles.skeletonBars}>
-          {SKELETON_BAR_HEIGHTS.map((height, index) => (
-            <Skeleton key={index} width="6.5%" height={height} borderRadius={4} />
-          ))}
-        </View>
-      </SkeletonGroup>
-    </PreviewFrame>
+    <SkeletonGroup label="Loading preview" style={styles.skeleton}>
+      <Skeleton width="40%" />
+      <Skeleton width="22%" height={24} />
+      <View style={styles.skeletonBars}>
+        {SKELETON_BAR_HEIGHTS.map((height, index) => (
+          <Skeleton key={index} width="6.5%" height={height} borderRadius={4} />
+        ))}
+      </View>
+    </SkeletonGroup>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {
-    minHeight: FRAME_HEIGHT,
-    padding: spacing.lg,
-    backgroundColor: colors.background,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    borderWidth: 1,
-  },
+  frame: { minHeight: FRAME_HEIGHT },
+  inset: { backgroundColor: colors.background },
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   messageText: { textAlign: 'center' },
   skeleton: { flexGrow: 1, gap: spacing.sm },

@@ -10,7 +10,7 @@ import type { ChartSettings } from '../../store/records/queryCharts';
 import type { SavedQuery } from '../../store/records/savedQueries';
 import { Sheet } from '../common/Sheet';
 import { ChartForm } from './ChartForm';
-import { PendingPreview, PreviewMessage } from './PreviewFrame';
+import { PendingPreview, PreviewFrame, PreviewMessage } from './PreviewFrame';
 import { useAddedToast } from './useAddedToast';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -36,7 +36,11 @@ function ResultContent({ query, run, onType, onSubmit }: ContentProps & { run: Q
   const source = useMemo(() => createChartSource(run.result), [run.result]);
   const axes = useMemo(() => suggestAxes(source.columns), [source]);
   if (!axes) {
-    return <PreviewMessage message={NO_NUMBERS_MESSAGE} />;
+    return (
+      <PreviewFrame parentColor="surface">
+        <PreviewMessage message={NO_NUMBERS_MESSAGE} />
+      </PreviewFrame>
+    );
   }
   return (
     <ChartForm
@@ -55,7 +59,9 @@ function RunningContent(props: ContentProps) {
   return state.status === 'succeeded' ? (
     <ResultContent {...props} run={state.run} />
   ) : (
-    <PendingPreview state={state} />
+    <PreviewFrame parentColor="surface">
+      <PendingPreview state={state} />
+    </PreviewFrame>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -9,7 +9,7 @@ import { ScreenFooter, ScreenScrollView } from '../../components/common/Screen';
 import { AppearanceFields } from '../../components/queryCharts/AppearanceFields';
 import { ChartPreview } from '../../components/queryCharts/ChartPreview';
 import { Disclosure } from '../../components/queryCharts/Disclosure';
-import { PendingPreview } from '../../components/queryCharts/PreviewFrame';
+import { PendingPreview, PreviewFrame } from '../../components/queryCharts/PreviewFrame';
 import { useChartForm } from '../../components/queryCharts/useChartForm';
 import { DISCARD_CONFIRMATION } from '../../components/queryCharts/useDiscardGuard';
 import { SqlText } from '../../components/sql/SqlText';
@@ -71,25 +71,29 @@ export function PlanForm({ relation, initialFilters }: PlanFormProps) {
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        {state.status !== 'succeeded' && <PendingPreview state={state} />}
-        {reading && (
-          <ChartPreview
-            settings={{ ...previewSettings, ...axes }}
-            defaultTitle={defaultTitle}
-            reading={reading}
-          />
-        )}
+        <PreviewFrame parentColor="background">
+          {state.status !== 'succeeded' && <PendingPreview state={state} />}
+          {reading && (
+            <ChartPreview
+              settings={{ ...previewSettings, ...axes }}
+              defaultTitle={defaultTitle}
+              reading={reading}
+            />
+          )}
+        </PreviewFrame>
         <PlanFields
           relation={relation}
           plan={plan}
           onChange={change => setChoices({ ...choices, ...change })}
         />
-        <AppearanceFields control={form.control} defaultTitle={defaultTitle} />
-        <Disclosure label="SQL" icon="code-braces">
-          <Card>
-            <SqlText sql={sql} variant="monoSmall" selectable />
-          </Card>
-        </Disclosure>
+        <View>
+          <AppearanceFields control={form.control} defaultTitle={defaultTitle} />
+          <Disclosure label="SQL" icon="code-braces">
+            <Card>
+              <SqlText sql={sql} variant="monoSmall" selectable />
+            </Card>
+          </Disclosure>
+        </View>
       </ScreenScrollView>
       <ScreenFooter>
         <Button

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenScrollView } from '../../components/common/Screen';
 import { Skeleton, SkeletonGroup } from '../../components/common/Skeleton';
 import { LoadErrorState } from '../../components/connections/LoadErrorState';
-import { PendingPreview } from '../../components/queryCharts/PreviewFrame';
+import { PendingPreview, PreviewFrame } from '../../components/queryCharts/PreviewFrame';
 import { useRelationDetails } from '../../hooks/useCatalog';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import type { RelationName } from '../../types/catalog';
 import type { Filter } from '../../types/filter';
 import { PlanForm } from './PlanForm';
-
-const SKELETON_STYLE = { gap: spacing.xl, marginTop: spacing.lg };
 
 interface TableChartStepProps {
   relationName: RelationName;
@@ -41,8 +40,10 @@ export function TableChartStep({ relationName, filters }: TableChartStepProps) {
   }
   return (
     <ScreenScrollView>
-      <PendingPreview state={{ status: 'running' }} />
-      <SkeletonGroup label="Loading columns" style={SKELETON_STYLE}>
+      <PreviewFrame parentColor="background">
+        <PendingPreview state={{ status: 'running' }} />
+      </PreviewFrame>
+      <SkeletonGroup label="Loading columns" style={styles.skeleton}>
         {[0, 1, 2].map(index => (
           <Skeleton key={index} height={MIN_TOUCH_SIZE} borderRadius={radius.pill} />
         ))}
@@ -50,3 +51,5 @@ export function TableChartStep({ relationName, filters }: TableChartStepProps) {
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.xl, marginTop: spacing.lg } });

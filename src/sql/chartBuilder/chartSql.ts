@@ -76,8 +76,7 @@ function buildBucketedLines(plan: ChartPlan, bucket: TimeBucket, time: TimeSql):
     'calendar as (',
     '  select generate_series(',
     `    ${buildFirstBucket(plan.window, bucket, time)},`,
-    // As a timestamp, the series does not depend on the session's zone.
-    `    ${isHourly ? time.now : `${time.getDate(0)}::timestamp`},`,
+    `    ${isHourly ? time.now : time.localNow},`,
     `    interval '1 ${bucket}'`,
     `  )${isHourly ? '' : '::date'} as ${bucket}`,
     ')',

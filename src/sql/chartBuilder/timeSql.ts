@@ -8,6 +8,8 @@ export interface TimeSql {
   localValue: string;
   /** The start of the column's hour. */
   hour: string;
+  /** The current date and time in the phone's zone. */
+  localNow: string;
   /** The current time, comparable with the column. */
   now: string;
   getDate(dayOffset: number): string;
@@ -31,6 +33,7 @@ export function createTimeSql({ name, category }: Column, timeZone: string): Tim
       column,
       localValue: column,
       hour: `date_trunc('hour', ${column})`,
+      localNow,
       now: localNow,
       getDate,
       getMidnight: getDate,
@@ -41,6 +44,7 @@ export function createTimeSql({ name, category }: Column, timeZone: string): Tim
     localValue: `${column} at time zone ${zone}`,
     // Hours stay instants, so that a day on which the clocks change has 23 or 25 of them.
     hour: `date_trunc('hour', ${column}, ${zone})`,
+    localNow,
     now: 'now()',
     getDate,
     getMidnight: dayOffset => `(${getDate(dayOffset)})::timestamp at time zone ${zone}`,
