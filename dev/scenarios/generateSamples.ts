@@ -20,6 +20,11 @@ function getNoise(ageMs: number, periodMs: number, seed: number): number {
   return getKnot(index) * (1 - fraction) + getKnot(index + 1) * fraction;
 }
 
+/** Varies over a few samples. Older samples are further apart, where faster noise would draw as fuzz. */
+function getJitter(ageMs: number, seed: number): number {
+  return getNoise(ageMs, ageMs < HOUR_MS ? MINUTE_MS : 20 * MINUTE_MS, seed);
+}
+
 function getDailyCycle(ageMs: number): number {
   return Math.sin((2 * Math.PI * ageMs) / DAY_MS);
 }
@@ -46,18 +51,18 @@ const TABLE_ROWS_MODEL = createGrowthModel(0.2, 1);
 const MODELS: Partial<Record<string, Model>> = {
   activeConnections: (latest, ageMs, seed) => {
     const variation = 0.2 * getDailyCycle(ageMs) + 0.15 * getNoise(ageMs, 40 * MINUTE_MS, seed);
-    const jitter = 3 * getNoise(ageMs, MINUTE_MS, seed);
+    const jitter = 3 * getJitter(ageMs, seed);
     return Math.max(1, Math.round(latest * (1 + variation) + jitter + 28 * getIncidentLevel(ageMs)));
   },
   dbSize: createGrowthModel(0.2, 1024),
   cacheHit: (latest, ageMs, seed) => {
-    const variation = 0.2 * getNoise(ageMs, MINUTE_MS, seed) + 0.3 * getNoise(ageMs, 3 * HOUR_MS, seed);
+    const variation = 0.2 * getJitter(ageMs, seed) + 0.3 * getNoise(ageMs, 3 * HOUR_MS, seed);
     const percent = latest - Math.abs(variation) - 3 * getIncidentLevel(ageMs);
     return Math.max(0, Math.round(percent * 10) / 10);
   },
   slowQueries: (latest, ageMs, seed) => {
     const earlierOffset = ageMs > 5 * MINUTE_MS ? -1 : 0;
-    const variation = getNoise(ageMs, 2 * MINUTE_MS, seed);
+    const variation = getJitter(ageMs, seed);
     return Math.max(0, Math.round(latest + earlierOffset + variation + 4 * getIncidentLevel(ageMs)));
   },
 };

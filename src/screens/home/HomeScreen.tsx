@@ -15,18 +15,18 @@ import { useHome } from './useHome';
 import { useHomeNavigation } from './useHomeNavigation';
 
 export function HomeScreen() {
-  const { connectionId, updatedAt, problem, error, refresh, pollIntervalMs, isPolling } = useHome();
+  const { connectionId, updatedAt, problem, error, refresh, pollIntervalMs, isPolling, isExpectingData } =
+    useHome();
   const { openChartBuilder } = useHomeNavigation(connectionId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isOffline = problem === 'offline';
 
   function renderContent() {
     if (updatedAt === null) {
-      const hasFailed = error !== null || problem !== null;
-      return hasFailed ? (
-        <LoadErrorState subject="metrics" error={error} onRetry={refresh} />
-      ) : (
+      return isExpectingData ? (
         <DashboardSkeleton />
+      ) : (
+        <LoadErrorState subject="metrics" error={error} onRetry={refresh} />
       );
     }
     return (

@@ -1,3 +1,4 @@
+import { useCanRequest } from '../../hooks/useCanRequest';
 import { useConnectionProblem } from '../../hooks/useConnectionProblem';
 import { useActiveConnection } from '../../hooks/useConnections';
 import { useDashboardPolling } from '../../hooks/useDashboardPolling';
@@ -7,11 +8,15 @@ import { useRuntime } from '../../hooks/useRuntime';
 export function useHome() {
   const connectionId = useActiveConnection().id;
   const snapshot = useRecord(useRuntime().stores.metricSnapshots, connectionId);
+  const polling = useDashboardPolling(connectionId);
+  const canRequest = useCanRequest();
   return {
+    ...polling,
     connectionId,
     /** Null until the metrics have loaded once. */
     updatedAt: snapshot?.updatedAt ?? null,
     problem: useConnectionProblem(),
-    ...useDashboardPolling(connectionId),
+    /** False when the last attempt failed, or none can be made. */
+    isExpectingData: canRequest && (polling.isRefreshing || polling.error === null),
   };
 }
