@@ -37,7 +37,7 @@ export interface WidgetContent {
   staleAt: number;
   /** Such as "Acme Store · 9:30". */
   footer: string;
-  /** Such as "As of 8 Jan, 18:05" or "Paused · 8 Jan, 18:05". */
+  /** Such as "As of 8 Jan, 18:05" or, on two lines, a cause and that date. */
   staleFooter: string;
 }
 

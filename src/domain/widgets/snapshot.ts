@@ -60,7 +60,7 @@ function createContent(data: WidgetData, project: string, problemLabel: string |
     snapshotAt,
     staleAt: problemLabel === null ? snapshotAt + STALE_AGE_MS : snapshotAt,
     footer: `${project} · ${dayjs(snapshotAt).format('H:mm')}`,
-    staleFooter: problemLabel === null ? `As of ${dateTime}` : `${problemLabel} · ${dateTime}`,
+    staleFooter: problemLabel === null ? `As of ${dateTime}` : `${problemLabel}\n${dateTime}`,
   };
 }
 

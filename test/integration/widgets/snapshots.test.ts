@@ -132,7 +132,7 @@ test('a rejected token marks the last value as stale', async () => {
   expect(getSnapshot().content).toMatchObject({
     value: '3',
     staleAt: START_MS,
-    staleFooter: 'Token rejected · 8 Jan, 09:30',
+    staleFooter: 'Token rejected\n8 Jan, 09:30',
   });
 });
 
