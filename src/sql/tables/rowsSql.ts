@@ -30,10 +30,10 @@ export function buildRowSource(relation: RelationDetails, filters: Filter[], bin
 /** Expressions that make the order total, so that no row repeats or is skipped between pages. */
 function listTieBreakers(relation: RelationDetails, isSorted: boolean): string[] {
   if (relation.rowKey.length > 0) {
-    return relation.rowKey.map(name => `source.${quoteIdentifier(name)}`);
+    return relation.rowKey.map(quoteIdentifier);
   }
   if (relation.kind !== 'view' && relation.kind !== 'foreignTable') {
-    return ['source.tableoid', 'source.ctid'];
+    return ['tableoid', 'ctid'];
   }
   // An unsorted view keeps the order of its own definition.
   return isSorted ? ['row(source.*)::text'] : [];
@@ -46,7 +46,7 @@ function buildOrderClause(relation: RelationDetails, view: TableView): string {
     return tieBreakers.length > 0 ? ` order by ${tieBreakers.join(', ')}` : '';
   }
 
-  const sortExpression = `source.${quoteIdentifier(sortColumn.name)}`;
+  const sortExpression = quoteIdentifier(sortColumn.name);
   // On a NOT NULL column, "desc nulls last" would only prevent a backward index scan.
   const nullsClause = sortColumn.isNullable ? ' nulls last' : '';
   const tieBreakerTerms = listTieBreakers(relation, true)
@@ -59,11 +59,12 @@ function buildOrderClause(relation: RelationDetails, view: TableView): string {
 function buildCellsQuery(relation: RelationDetails, maxLength: number, rowClauses: string): string {
   const limits = getCellLimits(relation, maxLength);
   const cells = relation.columns.map((column, index) => {
-    const text = `page.${quoteIdentifier(column.name)}::text`;
+    // Unqualified, because PostgreSQL reads alias.rank as the call rank(alias) once that column is dropped.
+    const text = `${quoteIdentifier(column.name)}::text`;
     return limits[index] === null ? text : `left(${text}, ${maxLength + 1})`;
   });
   return `select coalesce(json_agg(array[${cells.join(', ')}]::text[]), '[]') as rows
-from (select * ${rowClauses}) page`;
+from (select * ${rowClauses}) selected_rows`;
 }
 
 function buildViewClauses(relation: RelationDetails, view: TableView, bindValue: BindValue): string {

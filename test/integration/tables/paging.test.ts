@@ -81,13 +81,13 @@ test('a sort on a column that was dropped is ignored', async () => {
   expect(await table.readFirstColumn({ sortColumn: 'dropped' })).toEqual(['1']);
 });
 
-test.each(['select', 'a b', '__proto__', '1', 'source', 'page'])(
+test.each(['select', 'a b', '__proto__', '1', 'source', 'selected_rows'])(
   'a column named %s can be sorted and filtered',
   async column => {
     const table = await createTable(
       'Order "x".y',
       `drop table if exists "Order ""x"".y";
-    create table "Order ""x"".y" ("select" int primary key, "a b" text, "__proto__" text, "1" int, source int, page int);
+    create table "Order ""x"".y" ("select" int primary key, "a b" text, "__proto__" text, "1" int, source int, selected_rows int);
     insert into "Order ""x"".y" select n, n, n, n, n, n from generate_series(1, 3) n`,
     );
 
