@@ -3,7 +3,7 @@ import { runUserSql, type RunOutcome, type RunRequest } from '../domain/queries/
 import { useRequireEntitlement } from './useEntitlement';
 import { useRuntime } from './useRuntime';
 
-export interface PendingRun {
+interface PendingRun {
   isWrite: boolean;
   startedAt: number;
 }

@@ -3,7 +3,7 @@ import type { Runtime } from '../runtime';
 import type { QueryFormValues } from './queryForm';
 
 /** What the editor has open. Without `savedQuery` it is the connection's one new query. */
-export interface DraftTarget {
+interface DraftTarget {
   connectionId: string;
   savedQuery?: SavedQuery;
 }

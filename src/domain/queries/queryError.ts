@@ -43,6 +43,8 @@ export class QueryError extends Error {
 
 /** Keeps the marked token of a long line in view. */
 const MAX_CONTEXT_LENGTH = 40;
+/** PostgreSQL reads these characters as letters, so pasted ‘a’ fails as an unknown column. */
+const UNQUOTED_SMART_PUNCTUATION = /^[^'"$]*[‘’“”–—]/;
 const SYNTAX_ERROR = '42601';
 const QUERY_CANCELED = '57014';
 
@@ -88,10 +90,14 @@ export function createDatabaseError(sql: string, wrapped: WrappedSql, sqlError: 
   const location = getLocation(sql, Math.min(offset, sql.trimEnd().length));
   // An incomplete statement runs into the wrapper's parenthesis, which the user never typed.
   const isIncomplete = isInWrapper && code === SYNTAX_ERROR;
-  return new QueryError(
-    { message: isIncomplete ? 'syntax error at end of input' : message, detail, hint, location },
-    code,
-  );
+  const hasSmartPunctuation = UNQUOTED_SMART_PUNCTUATION.test(location.markedText);
+  const failure = {
+    message: isIncomplete ? 'syntax error at end of input' : message,
+    detail,
+    hint: hasSmartPunctuation ? 'Replace the curly quotes or long dash with straight ones.' : hint,
+    location,
+  };
+  return new QueryError(failure, code);
 }
 
 /** Returns user text for anything that running user SQL rejects with. */

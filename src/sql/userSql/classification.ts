@@ -13,7 +13,7 @@ export type ConfirmationReason =
   /** The server refused to run a read in a read-only transaction. */
   | { kind: 'refused' };
 
-export interface SqlClassification {
+interface SqlClassification {
   /** Only a read runs automatically or can be charted. */
   isRead: boolean;
   /** Null when Run needs no confirmation. Always set when `isRead` is false. */

@@ -13,7 +13,7 @@ export interface WrappedSql {
   resultFormat: 'encoded' | 'raw' | 'none';
 }
 
-export interface SourcePosition {
+interface SourcePosition {
   /** A UTF-16 index into the user's SQL. */
   offset: number;
   /** True when the server pointed at inserted text, which `offset` is then the location of. */

@@ -1,11 +1,4 @@
-export type TokenKind =
-  | 'whitespace'
-  | 'comment'
-  | 'string'
-  | 'quotedIdentifier'
-  | 'word'
-  | 'number'
-  | 'symbol';
+type TokenKind = 'whitespace' | 'comment' | 'string' | 'quotedIdentifier' | 'word' | 'number' | 'symbol';
 
 export interface Token {
   kind: TokenKind;

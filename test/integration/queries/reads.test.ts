@@ -97,6 +97,12 @@ describe('errors', () => {
     },
   );
 
+  test('pasted curly quotes get a hint that names them', async () => {
+    const { failure } = await runSql('select * from orders where status = ‘new’');
+
+    expect(failure?.hint).toBe('Replace the curly quotes or long dash with straight ones.');
+  });
+
   test('unbalanced parentheses are refused without a request', async () => {
     const { failure } = await runSql('select 1) a, (select 2');
 
