@@ -1,8 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { BillingOutcome } from '../../dev/fakes/fakeBilling';
 import { TEST_TOKENS } from '../../dev/standIn/tokens';
-
-const DRAG_STEP_COUNT = 10;
+import { startTouch } from './touch';
 
 export async function submitCredentials(
   page: Page,
@@ -33,15 +32,10 @@ export async function setBillingOutcome(page: Page, outcome: BillingOutcome) {
 export async function dragBy(page: Page, locator: Locator, offset: { x: number; y: number }) {
   await locator.click({ trial: true });
   const box = (await locator.boundingBox())!;
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
-    const progress = step / DRAG_STEP_COUNT;
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: box.x + box.width / 2 + offset.x * progress, y: box.y + box.height / 2 + offset.y * progress }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const touch = await startTouch(page, start);
+  await touch.moveTo({ x: start.x + offset.x, y: start.y + offset.y });
+  await touch.release();
 }
 
 export function swipeLeft(page: Page, locator: Locator) {

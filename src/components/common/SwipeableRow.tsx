@@ -64,8 +64,9 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps) {
     >
       {children({
         accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
-        onAccessibilityAction: event =>
-          actions.find(action => action.label === event.nativeEvent.actionName)?.onPress(),
+        onAccessibilityAction: event => {
+          actions.find(action => action.label === event.nativeEvent.actionName)?.onPress();
+        },
       })}
     </Swipeable>
   );

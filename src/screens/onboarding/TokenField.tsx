@@ -19,7 +19,7 @@ export function TokenField({ value, onChangeText, ...fieldProps }: TokenFieldPro
     <TextField
       label="Access token"
       placeholder="sbp_…"
-      hint="Kept in this phone’s secure storage and sent only to Supabase."
+      hint="Stored securely, and sent only to Supabase."
       value={value}
       onChangeText={onChangeText}
       secureTextEntry
