@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 import { PROJECT_STATUSES } from '../../dev/standIn/types';
 import { TEST_TOKENS } from '../../dev/standIn/tokens';
-import { addProject, openSwitcher, setBillingOutcome, submitCredentials, swipeLeft } from '../support/accountActions';
+import {
+  addProject,
+  openSwitcher,
+  setBillingOutcome,
+  submitCredentials,
+  swipeLeft,
+} from '../support/accountActions';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 const LONG_LABEL = 'Northern warehouse fulfilment production';

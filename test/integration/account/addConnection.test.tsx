@@ -3,6 +3,7 @@ import { getProjectRef } from '../../../dev/standIn/projects';
 import { TEST_TOKENS } from '../../../dev/standIn/tokens';
 import { PROJECT_STATUSES, type Fault } from '../../../dev/standIn/types';
 import { listConnections } from '../../../src/domain/connections/connections';
+import { pressControl } from '../../support/pressControl';
 import { renderApp } from '../../support/renderApp';
 import { setUpStandIn } from '../../support/setUpStandIn';
 import type { TestProject } from '../../support/standIn';
@@ -18,27 +19,26 @@ beforeAll(async () => {
 
 async function openForm({ project }: { project?: TestProject } = {}) {
   const app = await renderApp({ standIn, project });
-  const press = async (name: string | RegExp) => app.user.press(await screen.findByRole('button', { name }));
   if (project) {
-    await press(/^Switch project/);
+    await pressControl(/^Switch project/);
   }
-  await press('Add project');
+  await pressControl('Add project');
   await app.user.paste(await screen.findByLabelText('Label'), 'Production');
 
   async function submitToken(token: string) {
     await app.user.paste(screen.getByLabelText('Access token'), token);
-    await press('Continue');
+    await pressControl('Continue');
   }
-  return { ...app, press, submitToken };
+  return { ...app, submitToken };
 }
 
 test('a token pasted with a trailing newline is stored trimmed', async () => {
-  const { press, services, runtime } = await openForm();
+  const { services, runtime } = await openForm();
   services.clipboard.setText(`${TEST_TOKENS.valid}\n`);
 
-  await press('Paste');
-  await press('Continue');
-  await press(/^shop,/);
+  await pressControl('Paste');
+  await pressControl('Continue');
+  await pressControl(/^shop,/);
   await screen.findByRole('heading', { name: 'Production' });
 
   const [connection] = listConnections(runtime);
@@ -82,11 +82,11 @@ test('nothing is sent while offline', async () => {
 });
 
 test('a failed request for the service key saves nothing', async () => {
-  const { submitToken, press, runtime, services } = await openForm();
+  const { submitToken, runtime, services } = await openForm();
   await standIn.addFault({ kind: 'serverError', pathIncludes: 'api-keys' });
 
   await submitToken(TEST_TOKENS.valid);
-  await press(/^shop,/);
+  await pressControl(/^shop,/);
 
   expect(await screen.findByText(/^Supabase had a problem/)).toBeOnTheScreen();
   expect(listConnections(runtime)).toEqual([]);
@@ -94,21 +94,21 @@ test('a failed request for the service key saves nothing', async () => {
 });
 
 test('a failed keystore write saves nothing', async () => {
-  const { submitToken, press, runtime, services } = await openForm();
+  const { submitToken, runtime, services } = await openForm();
   services.secretStore.setLocked(true);
 
   await submitToken(TEST_TOKENS.valid);
-  await press(/^shop,/);
+  await pressControl(/^shop,/);
 
   expect(await screen.findByText('The token could not be saved')).toBeOnTheScreen();
   expect(listConnections(runtime)).toEqual([]);
 });
 
 test('a token that may not reveal the service key is saved without it', async () => {
-  const { submitToken, press, runtime, services } = await openForm();
+  const { submitToken, runtime, services } = await openForm();
 
   await submitToken(TEST_TOKENS.noKeySecrets);
-  await press(/^shop,/);
+  await pressControl(/^shop,/);
 
   expect(await screen.findByText(/^Added without Storage/)).toBeOnTheScreen();
   expect(listConnectionSecretKeys(services)).toEqual([listConnections(runtime)[0]!.tokenKey]);
@@ -119,7 +119,7 @@ describe('a token that may not list projects', () => {
     const app = await openForm();
     await app.submitToken(TEST_TOKENS.noProjectList);
     await app.user.paste(await screen.findByLabelText('Project URL or ref'), text);
-    await app.press('Connect');
+    await pressControl('Connect');
     return app;
   }
 
@@ -131,7 +131,12 @@ describe('a token that may not list projects', () => {
   });
 
   test('connects although it may not read the project’s details either', async () => {
-    await standIn.addFault({ kind: 'missingPermission', permission: 'project_admin_read', pathIncludes: shop.ref, count: 1 });
+    await standIn.addFault({
+      kind: 'missingPermission',
+      permission: 'project_admin_read',
+      pathIncludes: shop.ref,
+      count: 1,
+    });
     const { runtime } = await submitProjectRef(shop.ref);
 
     await screen.findByRole('heading', { name: 'Production' });
@@ -156,7 +161,12 @@ test('the picker shows a project’s status', async () => {
 
 test('a long project list can be searched', async () => {
   const { submitToken, user } = await openForm();
-  const body = [...'abcdefgh'].map(name => ({ ref: name.repeat(20), name: `app-${name}`, region: 'eu', status: 'ACTIVE_HEALTHY' }));
+  const body = [...'abcdefgh'].map(name => ({
+    ref: name.repeat(20),
+    name: `app-${name}`,
+    region: 'eu',
+    status: 'ACTIVE_HEALTHY',
+  }));
   await standIn.addFault({ kind: 'response', status: 200, body });
 
   await submitToken(TEST_TOKENS.valid);
@@ -174,31 +184,31 @@ test('a project that is already added cannot be picked', async () => {
 });
 
 test('typing the ref of a project that is already added is refused', async () => {
-  const { submitToken, press, user } = await openForm({ project: shop });
+  const { submitToken, user } = await openForm({ project: shop });
 
   await submitToken(TEST_TOKENS.noProjectList);
   await user.paste(await screen.findByLabelText('Project URL or ref'), shop.ref);
-  await press('Connect');
+  await pressControl('Connect');
 
   expect(await screen.findByText('This project is already added')).toBeOnTheScreen();
 });
 
 test('going back from the picker keeps the form', async () => {
-  const { submitToken, press } = await openForm();
+  const { submitToken } = await openForm();
   await submitToken(TEST_TOKENS.valid);
   await screen.findByText('Choose a project');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByLabelText('Access token')).toHaveDisplayValue(TEST_TOKENS.valid);
 });
 
 test('leaving with a typed token asks first', async () => {
-  const { press, user } = await openForm();
+  const { user } = await openForm();
   await user.paste(screen.getByLabelText('Access token'), TEST_TOKENS.valid);
 
-  await press('Back');
-  await press('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
 
   expect(await screen.findByRole('button', { name: 'Add project' })).toBeOnTheScreen();
 });

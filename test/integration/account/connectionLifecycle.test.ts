@@ -2,12 +2,14 @@ import { waitFor } from '@testing-library/react-native';
 import { connectProject } from '../../../dev/scenarios/connectProject';
 import { TEST_TOKENS } from '../../../dev/standIn/tokens';
 import { PROJECT_STATUSES } from '../../../dev/standIn/types';
+import { getChart } from '../../../src/domain/charts/charts';
 import { getConnection, listConnections } from '../../../src/domain/connections/connections';
 import { cleanUpConnections, deleteConnection } from '../../../src/domain/connections/deleteConnection';
 import { updateToken } from '../../../src/domain/connections/editConnection';
 import { refreshDashboard } from '../../../src/domain/dashboard/refreshDashboard';
 import { createSavedQuery } from '../../../src/domain/queries/savedQueries';
 import type { Runtime } from '../../../src/domain/runtime';
+import { saveWidget } from '../../../src/domain/widgets/widgets';
 import { createRuntime } from '../../../src/runtime';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { setUpStandIn } from '../../support/setUpStandIn';
@@ -23,22 +25,16 @@ beforeAll(async () => {
 
 async function fillConnection(runtime: Runtime, connectionId: string) {
   createSavedQuery(runtime, connectionId, { name: 'One', sql: 'select 1' });
-  runtime.stores.widgets.saveRecord({
-    id: `widget-${connectionId}`,
-    connectionId,
-    source: 'metric',
-    sourceId: 'dbSize',
-    size: 'small',
-    createdAt: 0,
-  });
   await refreshDashboard(runtime, connectionId, { trigger: 'manual' });
+  saveWidget(runtime, { chart: getChart(runtime, connectionId, 'dbSize')!, size: 'small' });
   await runtime.services.files.writeTextFile({ connectionId, fileName: 'result.csv' }, 'a,b');
 }
 
 async function createUsedDevice() {
   const device = await createTestRuntime({ standIn, project });
   await fillConnection(device.runtime, device.connection.id);
-  const listEntriesOf = (id: string) => listStoredEntries(device.services).filter(entry => entry.includes(id));
+  const listEntriesOf = (id: string) =>
+    listStoredEntries(device.services).filter(entry => entry.includes(id));
   return { ...device, listEntriesOf };
 }
 
@@ -144,7 +140,9 @@ describe('updating a token', () => {
     const { runtime, services, connection } = await createTestRuntime({ standIn, project });
     await standIn.addFault({ kind: 'forbidden' });
 
-    await expect(updateToken(runtime, connection, TEST_TOKENS.noKeySecrets)).rejects.toThrow('kind=forbidden');
+    await expect(updateToken(runtime, connection, TEST_TOKENS.noKeySecrets)).rejects.toThrow(
+      'kind=forbidden',
+    );
 
     expect(await services.secretStore.getSecret(connection.tokenKey)).toBe(TEST_TOKENS.valid);
   });

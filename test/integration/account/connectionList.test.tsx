@@ -3,6 +3,7 @@ import { connectProject } from '../../../dev/scenarios/connectProject';
 import { TEST_TOKENS } from '../../../dev/standIn/tokens';
 import { activateConnection, listConnections } from '../../../src/domain/connections/connections';
 import { createSavedQuery } from '../../../src/domain/queries/savedQueries';
+import { pressControl } from '../../support/pressControl';
 import { renderApp } from '../../support/renderApp';
 import { setUpStandIn } from '../../support/setUpStandIn';
 import type { TestProject } from '../../support/standIn';
@@ -15,8 +16,8 @@ beforeAll(async () => {
   blog = await standIn.createProject({ name: 'blog', sql: 'create table blog_posts (id int)' });
 });
 
-async function renderTwoProjects({ token }: { token?: string } = {}) {
-  const app = await renderApp({
+function renderTwoProjects({ token }: { token?: string } = {}) {
+  return renderApp({
     standIn,
     project: shop,
     token,
@@ -26,8 +27,6 @@ async function renderTwoProjects({ token }: { token?: string } = {}) {
       activateConnection(runtime, connection.id);
     },
   });
-  const press = async (name: string | RegExp, role = 'button') => app.user.press(await screen.findByRole(role, { name }));
-  return { ...app, press };
 }
 
 async function runRowAction(name: RegExp, actionName: string) {
@@ -35,25 +34,28 @@ async function runRowAction(name: RegExp, actionName: string) {
   await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
-test.each(['Home', 'Tables', 'Queries', 'Storage', 'Settings'])('the switcher opens from %s', async tabName => {
-  const { press } = await renderTwoProjects();
-  await press(tabName, 'tab');
+test.each(['Home', 'Tables', 'Queries', 'Storage', 'Settings'])(
+  'the switcher opens from %s',
+  async tabName => {
+    await renderTwoProjects();
+    await pressControl(tabName, 'tab');
 
-  await press(/^Switch project/);
+    await pressControl(/^Switch project/);
 
-  expect(await screen.findByRole('radio', { name: 'Acme Store, Healthy' })).toBeChecked();
-});
+    expect(await screen.findByRole('radio', { name: 'Acme Store, Healthy' })).toBeChecked();
+  },
+);
 
 test('after a switch nothing of the previous project is shown or sent', async () => {
-  const { press } = await renderTwoProjects();
+  await renderTwoProjects();
   await screen.findByText('shop_orders');
 
-  await press(/^Switch project/);
-  await press(/^Blog/, 'radio');
+  await pressControl(/^Switch project/);
+  await pressControl(/^Blog/, 'radio');
   await screen.findByText('blog_posts');
   await standIn.clearRequests();
-  await press('Queries', 'tab');
-  await press('Tables', 'tab');
+  await pressControl('Queries', 'tab');
+  await pressControl('Tables', 'tab');
   await screen.findByText('public');
 
   expect(screen.queryByText(/shop_orders|Shop query/, { includeHiddenElements: true })).toBeNull();
@@ -61,33 +63,33 @@ test('after a switch nothing of the previous project is shown or sent', async ()
 });
 
 test('an edited label shows in the header', async () => {
-  const { press, user } = await renderTwoProjects();
-  await press(/^Switch project/);
+  const { user } = await renderTwoProjects();
+  await pressControl(/^Switch project/);
 
   await runRowAction(/^Acme Store/, 'Edit label');
   await user.paste(await screen.findByLabelText('Label'), ' Live shop ');
-  await press('Save');
-  await press('Close');
+  await pressControl('Save');
+  await pressControl('Close');
 
   expect(await screen.findByRole('heading', { name: 'Live shop' })).toBeOnTheScreen();
 });
 
 test('cancelling a deletion keeps the connection', async () => {
-  const { press, runtime } = await renderTwoProjects();
-  await press(/^Switch project/);
+  const { runtime } = await renderTwoProjects();
+  await pressControl(/^Switch project/);
 
   await runRowAction(/^Blog/, 'Delete');
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(listConnections(runtime).map(({ label }) => label)).toEqual(['Acme Store', 'Blog']);
 });
 
 test('deleting the active connection opens the remaining one', async () => {
-  const { press } = await renderTwoProjects();
-  await press(/^Switch project/);
+  await renderTwoProjects();
+  await pressControl(/^Switch project/);
 
   await runRowAction(/^Acme Store/, 'Delete');
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(await screen.findByRole('heading', { name: 'Blog' })).toBeOnTheScreen();
 });
@@ -105,9 +107,9 @@ test('deleting the last connection returns to Welcome', async () => {
 describe('a rejected token', () => {
   async function submitNewToken(token: string) {
     const app = await renderTwoProjects({ token: TEST_TOKENS.revoked });
-    await app.press('Update');
+    await pressControl('Update');
     await app.user.paste(await screen.findByLabelText('Access token'), token);
-    await app.press('Save token');
+    await pressControl('Save token');
     return app;
   }
 

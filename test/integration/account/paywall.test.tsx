@@ -3,6 +3,7 @@ import { isSubscribed } from '../../../src/domain/billing/entitlement';
 import { purchasePlan } from '../../../src/domain/billing/purchases';
 import type { PurchaseOutcome } from '../../../src/services/billing';
 import { createTestRuntime } from '../../support/createTestRuntime';
+import { pressControl } from '../../support/pressControl';
 import { renderApp } from '../../support/renderApp';
 import { setUpStandIn } from '../../support/setUpStandIn';
 import type { TestProject } from '../../support/standIn';
@@ -16,34 +17,35 @@ beforeAll(async () => {
 
 async function openPaywall({ isStoreReachable = true } = {}) {
   const app = await renderApp({ standIn, project, isSubscribed: false });
-  const press = async (name: string | RegExp, role = 'button') => app.user.press(await screen.findByRole(role, { name }));
   app.services.billing.setOutcome(isStoreReachable ? 'granted' : 'refused');
-  await press('Settings', 'tab');
-  await press('See plans');
+  await pressControl('Settings', 'tab');
+  await pressControl('See plans');
   await screen.findByText(isStoreReachable ? '$39.99' : 'Prices could not be loaded');
-  return { ...app, press, billing: app.services.billing };
+  return { ...app, billing: app.services.billing };
 }
 
 test('the yearly plan is selected first, with its saving and monthly price', async () => {
   await openPaywall();
 
-  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/YearlySave 33%\$3\.33 a month\$39\.99/);
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(
+    /YearlySave 33%\$3\.33 a month\$39\.99/,
+  );
 });
 
 test('buying the monthly plan closes the Paywall and shows it in Settings', async () => {
-  const { press } = await openPaywall();
+  await openPaywall();
 
-  await press(/Monthly/, 'radio');
-  await press('Subscribe');
+  await pressControl(/Monthly/, 'radio');
+  await pressControl('Subscribe');
 
   expect(await screen.findByText(/^Monthly · paid until/)).toBeOnTheScreen();
 });
 
 test('a cancelled purchase shows no error', async () => {
-  const { press, billing } = await openPaywall();
+  const { billing } = await openPaywall();
   billing.setOutcome('cancelled');
 
-  await press('Subscribe');
+  await pressControl('Subscribe');
 
   await screen.findByRole('button', { name: 'Subscribe', disabled: false });
   expect(screen.queryByRole('alert')).toBeNull();
@@ -53,19 +55,19 @@ test.each([
   ['pending', 'Waiting for approval'],
   ['refused', 'The store could not complete this'],
 ] as const)('a %s purchase is explained and unlocks nothing', async (outcome, expectedText) => {
-  const { press, billing, runtime } = await openPaywall();
+  const { billing, runtime } = await openPaywall();
   billing.setOutcome(outcome);
 
-  await press('Subscribe');
+  await pressControl('Subscribe');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(isSubscribed(runtime)).toBe(false);
 });
 
 test('a pending purchase that is approved closes the Paywall on the return to the app', async () => {
-  const { press, billing } = await openPaywall();
+  const { billing } = await openPaywall();
   billing.setOutcome('pending');
-  await press('Subscribe');
+  await pressControl('Subscribe');
 
   await setAppState('background');
   await act(async () => billing.setOwnedPlan('yearly'));
@@ -75,27 +77,27 @@ test('a pending purchase that is approved closes the Paywall on the return to th
 });
 
 test('Restore unlocks a subscription that the store account owns', async () => {
-  const { press, billing } = await openPaywall();
+  const { billing } = await openPaywall();
   billing.setOwnedPlan('yearly');
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(await screen.findByText(/^Yearly · paid until/)).toBeOnTheScreen();
 });
 
 test('Restore says when there is nothing to restore', async () => {
-  const { press } = await openPaywall();
+  await openPaywall();
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(await screen.findByText('No subscription to restore')).toBeOnTheScreen();
 });
 
 test('prices that failed to load can be requested again', async () => {
-  const { press, billing } = await openPaywall({ isStoreReachable: false });
+  const { billing } = await openPaywall({ isStoreReachable: false });
   billing.setOutcome('granted');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('$39.99')).toBeOnTheScreen();
 });
@@ -104,9 +106,9 @@ test.each([
   ['Terms', 'Terms of use'],
   ['Privacy', 'Privacy policy'],
 ])('the %s link opens its document', async (linkName, expectedTitle) => {
-  const { press } = await openPaywall();
+  await openPaywall();
 
-  await press(linkName, 'link');
+  await pressControl(linkName, 'link');
 
   expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
@@ -133,7 +135,10 @@ describe('a purchase that the store does not answer', () => {
   test('still unlocks when the answer arrives late', async () => {
     const { runtime, answerPurchase } = await timeOutPurchase();
 
-    answerPurchase({ status: 'purchased', entitlement: { active: true, plan: 'yearly', expiresAt: null, checkedAt: Date.now() } });
+    answerPurchase({
+      status: 'purchased',
+      entitlement: { active: true, plan: 'yearly', expiresAt: null, checkedAt: Date.now() },
+    });
     await jest.advanceTimersByTimeAsync(0);
 
     expect(isSubscribed(runtime)).toBe(true);

@@ -37,7 +37,10 @@ test.each([
 
 test('the cache size includes downloads', async () => {
   await openSettings(({ services, connection }) =>
-    services.files.writeTextFile({ connectionId: connection.id, fileName: 'a.txt' }, 'x'.repeat(2 * 1024 * 1024)),
+    services.files.writeTextFile(
+      { connectionId: connection.id, fileName: 'a.txt' },
+      'x'.repeat(2 * 1024 * 1024),
+    ),
   );
 
   expect(await screen.findByText('2 MB')).toBeOnTheScreen();
@@ -51,7 +54,9 @@ describe('Clear cache', () => {
       path: 'tables/public/notes',
       prepare: async ({ runtime, services, connection }) => {
         createSavedQuery(runtime, connection.id, { name: 'Kept', sql: 'select 1' });
-        runtime.sampleStore.appendSamples(connection.id, [{ seriesId: 'kept', takenAt: Date.now(), value: 1 }]);
+        runtime.sampleStore.appendSamples(connection.id, [
+          { seriesId: 'kept', takenAt: Date.now(), value: 1 },
+        ]);
         await services.files.writeTextFile({ connectionId: connection.id, fileName: 'a.txt' }, 'x');
       },
     });
@@ -82,7 +87,12 @@ describe('Clear cache', () => {
 test('a subscription that the store has not confirmed for over 72 h is explained', async () => {
   await openSettings(({ runtime, services }) => {
     services.billing.setOutcome('refused');
-    saveEntitlement(runtime, { active: true, plan: 'yearly', expiresAt: null, checkedAt: Date.now() - 73 * HOUR_MS });
+    saveEntitlement(runtime, {
+      active: true,
+      plan: 'yearly',
+      expiresAt: null,
+      checkedAt: Date.now() - 73 * HOUR_MS,
+    });
   });
 
   expect(screen.getByText(/^The store has not confirmed your subscription/)).toBeOnTheScreen();

@@ -16,7 +16,9 @@ function blend(translucentColor: string, background: string): number[] {
 
 /** WCAG 2 relative luminance. */
 function getLuminance(channels: number[]): number {
-  const [red, green, blue] = channels.map(value => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  const [red, green, blue] = channels.map(value =>
+    value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
+  );
   return 0.2126 * red! + 0.7152 * green! + 0.0722 * blue!;
 }
 
@@ -57,7 +59,9 @@ describe.each([
 test.each([darkColors.text, darkColors.accent, brandColors.leadSecondaryText])(
   '%s is legible on the lightest part of the lead card',
   color => {
-    expect(getContrast(color, parseChannels(brandColors.leadGradientStart))).toBeGreaterThan(MIN_TEXT_CONTRAST);
+    expect(getContrast(color, parseChannels(brandColors.leadGradientStart))).toBeGreaterThan(
+      MIN_TEXT_CONTRAST,
+    );
   },
 );
 

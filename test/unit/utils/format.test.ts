@@ -1,4 +1,10 @@
-import { formatBytes, formatCompactCount, formatCount, formatDecimal, formatPlural } from '../../../src/utils/formatNumber';
+import {
+  formatBytes,
+  formatCompactCount,
+  formatCount,
+  formatDecimal,
+  formatPlural,
+} from '../../../src/utils/formatNumber';
 import { formatDateTime, formatDuration, formatRelativeTime } from '../../../src/utils/formatTime';
 
 const NOW_MS = new Date(2027, 0, 10, 12, 0, 0).getTime();
