@@ -1,10 +1,11 @@
 import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { createThemedStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { CoveredContent } from './CoveredContent';
 import { IconBox } from './IconBox';
 
 interface ConfirmOptions {
@@ -49,10 +50,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     resolveRef.current?.(isConfirmed);
   }
 
-  // The inner host holds the sheets, which need this context and must stay below the dialog.
   return (
     <ConfirmContext value={confirm}>
-      <Portal.Host>{children}</Portal.Host>
+      <CoveredContent isCovered={options !== null}>{children}</CoveredContent>
       {options && <ConfirmDialog options={options} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ConfirmProvider } from './ConfirmProvider';
+import { SheetHost } from './SheetHost';
 import { ToastProvider } from './ToastProvider';
 
 /**
@@ -9,7 +10,9 @@ import { ToastProvider } from './ToastProvider';
 export function OverlayProvider({ children }: { children: ReactNode }) {
   return (
     <ToastProvider>
-      <ConfirmProvider>{children}</ConfirmProvider>
+      <ConfirmProvider>
+        <SheetHost>{children}</SheetHost>
+      </ConfirmProvider>
     </ToastProvider>
   );
 }

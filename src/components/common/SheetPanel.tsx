@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
@@ -16,37 +16,43 @@ export const SHEET_ANIMATION_MS = 250;
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 
-export interface SheetPanelProps {
-  isOpen: boolean;
-  /** Asks the caller to clear `isOpen`. The sheet stays if the caller does not. */
-  onClose: () => void;
+export interface SheetContent {
   title: string;
   subtitle?: string;
   children: ReactNode;
 }
 
+interface SheetPanelProps extends SheetContent {
+  isOpen: boolean;
+  /** Rises with each dismissal. If `isOpen` stays true, the panel slides back up. */
+  dismissalCount: number;
+  /** Called once a drag or a tap on the backdrop has moved the panel off the screen. */
+  onDismiss: () => void;
+  onClose: () => void;
+}
+
 /** The sliding part of a Sheet. */
-export function SheetPanel({ isOpen, onClose, title, subtitle, children }: SheetPanelProps) {
+export function SheetPanel({
+  isOpen,
+  dismissalCount,
+  onDismiss,
+  onClose,
+  title,
+  subtitle,
+  children,
+}: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const [dismissalCount, setDismissalCount] = useState(0);
+  const [initialDismissalCount] = useState(dismissalCount);
 
   useEffect(() => {
-    Keyboard.dismiss();
     if (!isOpen) {
       sheetRef.current?.forceClose();
-    } else if (dismissalCount > 0) {
+    } else if (dismissalCount > initialDismissalCount) {
       sheetRef.current?.expand();
     }
-  }, [isOpen, dismissalCount]);
-
-  function handleDismissal() {
-    if (isOpen) {
-      setDismissalCount(count => count + 1);
-      onClose();
-    }
-  }
+  }, [isOpen, dismissalCount, initialDismissalCount]);
 
   return (
     <BottomSheet
@@ -59,7 +65,7 @@ export function SheetPanel({ isOpen, onClose, title, subtitle, children }: Sheet
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.sm}
       animationConfigs={ANIMATION_CONFIG}
-      onClose={handleDismissal}
+      onClose={onDismiss}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
@@ -55,29 +55,36 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <View
-          style={[styles.toast, !toast.action && styles.passive, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-        >
-          <Icon
-            name={toast.isError ? 'alert-circle' : 'check-circle'}
-            color={toast.isError ? 'danger' : 'accent'}
-          />
-          <AppText role="status" variant="label" style={styles.message}>
-            {toast.message}
-          </AppText>
-          {toast.action && <Button label={toast.action.label} variant="text" isCompact onPress={runAction} />}
-        </View>
-      )}
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.overlay}>
+        {toast && (
+          <View
+            style={[
+              styles.toast,
+              !toast.action && styles.passive,
+              { marginBottom: insets.bottom + BOTTOM_OFFSET },
+            ]}
+          >
+            <Icon
+              name={toast.isError ? 'alert-circle' : 'check-circle'}
+              color={toast.isError ? 'danger' : 'accent'}
+            />
+            <AppText role="status" variant="label" style={styles.message}>
+              {toast.message}
+            </AppText>
+            {toast.action && (
+              <Button label={toast.action.label} variant="text" isCompact onPress={runAction} />
+            )}
+          </View>
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, justifyContent: 'flex-end' },
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    marginHorizontal: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
+import { useConfirm } from '../../components/common/ConfirmProvider';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useToast } from '../../components/common/ToastProvider';
@@ -12,12 +14,14 @@ import { describeSetupError, type SetupErrorText } from '../../domain/connection
 import { useRecord } from '../../hooks/useRecords';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../types/routes/root';
+import { DISCARD_TOKEN_DIALOG } from './discardTokenDialog';
 import { SetupErrorBanner } from './SetupErrorBanner';
 import { TokenField } from './TokenField';
 import { TokenHelp } from './TokenHelp';
 
 export function UpdateTokenScreen({ navigation, route }: RootScreenProps<'UpdateToken'>) {
   const runtime = useRuntime();
+  const confirm = useConfirm();
   const showToast = useToast();
   const connection = useRecord(runtime.stores.connections, route.params.connectionId);
   const [error, setError] = useState<SetupErrorText | null>(null);
@@ -26,6 +30,13 @@ export function UpdateTokenScreen({ navigation, route }: RootScreenProps<'Update
     defaultValues: { token: '' },
   });
   const { field, fieldState } = useController({ control, name: 'token' });
+
+  // While the form submits, leaving loses nothing: the token is saved or refused either way.
+  usePreventRemove(field.value !== '' && !formState.isSubmitting, async ({ data: { action } }) => {
+    if (await confirm(DISCARD_TOKEN_DIALOG)) {
+      navigation.dispatch(action);
+    }
+  });
 
   const saveToken = handleSubmit(async ({ token }) => {
     if (!connection) {

@@ -12,6 +12,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { hasFailureKind } from '../../networking/errors';
 import type { Project } from '../../networking/managementSchemas';
 import type { RootNavigation } from '../../types/routes/root';
+import { DISCARD_TOKEN_DIALOG } from './discardTokenDialog';
 
 interface Account {
   credentials: Credentials;
@@ -40,20 +41,10 @@ export function useAddConnection(hasTypedToken: boolean) {
       connectControllerRef.current?.abort();
       setAccount(null);
       setError(null);
-    } else if (!isGoingBack || (await confirmDiscard())) {
+    } else if (!isGoingBack || (await confirm(DISCARD_TOKEN_DIALOG))) {
       navigation.dispatch(action);
     }
   });
-
-  function confirmDiscard() {
-    return confirm({
-      title: 'Discard this token?',
-      message: 'It has not been saved, and Supabase shows a token only once.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-  }
 
   async function listProjects(credentials: Credentials) {
     setError(null);
