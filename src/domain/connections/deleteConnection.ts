@@ -1,7 +1,9 @@
 import type { Connection } from '../../store/records/connections';
+import { updatePreferences } from '../preferences';
 import type { Runtime } from '../runtime';
 import { publishWidgets } from '../widgets/publishWidgets';
 import { removeConnectionData } from './connectionData';
+import { getActiveConnection } from './connections';
 
 const SECRET_KEY_PATTERN = /^connection\.([^.]+)\./;
 
@@ -9,6 +11,7 @@ const SECRET_KEY_PATTERN = /^connection\.([^.]+)\./;
 export async function deleteConnection(runtime: Runtime, connection: Connection): Promise<void> {
   const { stores, requestTracker, services } = runtime;
   stores.connections.updateRecord(connection.id, { isDeleted: true });
+  updatePreferences(runtime, { activeConnectionId: getActiveConnection(runtime)?.id ?? null });
   requestTracker.abortRequests(connection.id);
   await Promise.all([
     removeConnectionData(runtime, connection.id),

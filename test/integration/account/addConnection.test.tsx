@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getProjectRef } from '../../../dev/standIn/projects';
 import { TEST_TOKENS } from '../../../dev/standIn/tokens';
 import { PROJECT_STATUSES, type Fault } from '../../../dev/standIn/types';
@@ -73,7 +73,7 @@ test.each<[string, Fault]>([
 
 test('nothing is sent while offline', async () => {
   const { submitToken, services } = await openForm();
-  services.networkStatus.setOnline(false);
+  await act(async () => services.networkStatus.setOnline(false));
 
   await submitToken(TEST_TOKENS.valid);
 

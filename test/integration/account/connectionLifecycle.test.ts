@@ -11,6 +11,7 @@ import { createSavedQuery } from '../../../src/domain/queries/savedQueries';
 import type { Runtime } from '../../../src/domain/runtime';
 import { saveWidget } from '../../../src/domain/widgets/widgets';
 import { createRuntime } from '../../../src/runtime';
+import { getRecordKey } from '../../../src/store/recordFormat';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { setUpStandIn } from '../../support/setUpStandIn';
 import type { TestProject } from '../../support/standIn';
@@ -108,7 +109,7 @@ describe('the clean-up at launch', () => {
 
   test('keeps the secrets of a connection whose record is unreadable', async () => {
     const { services, connection } = await createTestRuntime({ standIn, project });
-    services.keyValueFile.contents.setString(`connections/${connection.id}`, '{');
+    services.keyValueFile.contents.setString(getRecordKey('connections', connection), '{');
     const runtime = await createRuntime(services);
 
     await cleanUpConnections(runtime);

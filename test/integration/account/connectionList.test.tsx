@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { connectProject } from '../../../dev/scenarios/connectProject';
 import { TEST_TOKENS } from '../../../dev/standIn/tokens';
 import { activateConnection, listConnections } from '../../../src/domain/connections/connections';
@@ -42,7 +42,8 @@ test.each(['Home', 'Tables', 'Queries', 'Storage', 'Settings'])(
 
     await pressControl(/^Switch project/);
 
-    expect(await screen.findByRole('radio', { name: 'Acme Store, Healthy' })).toBeChecked();
+    const switcher = within(await screen.findByLabelText('Projects'));
+  expect(switcher.getByRole('radio', { name: 'Acme Store, Healthy' })).toBeChecked();
   },
 );
 

@@ -65,7 +65,7 @@ const LOCKED_ACTIONS: LockedAction[] = [
   {
     name: 'opening widgets from Settings',
     path: 'settings',
-    buttons: [/^Widgets/],
+    buttons: [/Widgets/],
     expectedReason: 'use widgets',
     expectedText: 'New widget',
   },
@@ -79,7 +79,7 @@ const LOCKED_ACTIONS: LockedAction[] = [
   {
     name: 'running from the editor',
     path: 'queries',
-    buttons: [/^Answer/, 'Run'],
+    buttons: [/Answer.*Not run/, 'Run'],
     expectedReason: 'run this query',
     expectedText: 'query result',
   },

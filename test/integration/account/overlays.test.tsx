@@ -94,7 +94,7 @@ test('a second confirmation cancels the first', async () => {
 });
 
 test('a toast disappears after 3 s', async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   await renderInProviders(<ToastExample />);
   await pressControl('Copy');
   expect(screen.getByText('Copied')).toBeOnTheScreen();
@@ -105,7 +105,7 @@ test('a toast disappears after 3 s', async () => {
 });
 
 test('a relative time updates by itself', async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   await renderInProviders(<RelativeTime prefix="updated " timeMs={Date.now()} />);
 
   await act(async () => jest.advanceTimersByTime(12_000));

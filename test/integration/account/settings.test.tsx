@@ -102,7 +102,7 @@ test('a licence opens with its text', async () => {
   const { user } = await openSettings();
 
   await user.press(screen.getByRole('button', { name: 'Licences' }));
-  await user.press(await screen.findByRole('button', { name: /^Poppins/ }));
+  await user.press(await screen.findByRole('button', { name: /Poppins/ }));
 
   expect(await screen.findByText(/The Poppins Project Authors/)).toBeOnTheScreen();
 });
