@@ -9,6 +9,8 @@ const LAYERS = [
   ['services', 'theme', 'utils', 'types'],
 ];
 
+const PARENT_PATHS = ['..', '../..', '../../..', '../../../..'];
+
 const DEVELOPMENT_IMPORTS = {
   group: ['**/dev/**', '**/test/**'],
   message: 'src/ must not import dev/ or test/.',
@@ -26,7 +28,7 @@ function createLayerOverride(directories, layerIndex) {
   const higherLayerImports = LAYERS.slice(0, layerIndex)
     .flat()
     .map(directory => ({
-      group: [`../**/${directory}/**`],
+      group: PARENT_PATHS.map(parentPath => `${parentPath}/${directory}/**`),
       message: `${directory}/ is a higher layer than this file's.`,
     }));
   return {
