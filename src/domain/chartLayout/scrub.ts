@@ -62,16 +62,14 @@ export function findScrubTarget(targets: ScrubTarget[], touchX: number): ScrubTa
   return spike ?? nearest;
 }
 
-const TOOLTIP_GAP = 14;
-
 /** Puts the tooltip above `anchor` and to its left, where the finger does not cover it; else to its right. */
 export function getTooltipPosition(
-  anchor: { x: number; y: number },
+  anchor: { x: number; y: number; gap: number },
   size: { width: number; height: number },
   chartWidth: number,
 ): { left: number; top: number } {
   'worklet';
-  const leftOfAnchor = anchor.x - TOOLTIP_GAP - size.width;
-  const left = leftOfAnchor >= 0 ? leftOfAnchor : Math.min(anchor.x + TOOLTIP_GAP, chartWidth - size.width);
+  const leftOfAnchor = anchor.x - anchor.gap - size.width;
+  const left = leftOfAnchor >= 0 ? leftOfAnchor : Math.min(anchor.x + anchor.gap, chartWidth - size.width);
   return { left, top: Math.max(0, anchor.y - size.height) };
 }

@@ -8,6 +8,9 @@ const RATE_UNITS = [
   { name: 'minute', durationMs: MINUTE_MS },
 ] as const;
 
+/** The samples of a 24h range span slightly less than a day, and still deserve a daily rate. */
+const MIN_UNIT_COVERAGE = 0.9;
+
 export interface Growth {
   startMs: number;
   amount: number;
@@ -27,7 +30,8 @@ export function computeGrowth(series: Series): Growth | null {
   }
   const amount = last.y - first.y;
   const elapsedMs = last.x - first.x;
-  const unit = RATE_UNITS.find(({ durationMs }) => durationMs <= elapsedMs) ?? RATE_UNITS[2];
+  const unit =
+    RATE_UNITS.find(({ durationMs }) => durationMs * MIN_UNIT_COVERAGE <= elapsedMs) ?? RATE_UNITS[2];
   return {
     startMs: first.x,
     amount,

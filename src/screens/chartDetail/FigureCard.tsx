@@ -21,15 +21,15 @@ function estimateWidth({ label, text }: Figure): number {
   return Math.max(label.length * LABEL_CHARACTER_WIDTH, text.length * TEXT_CHARACTER_WIDTH) + spacing.sm;
 }
 
-/** Labelled figures in one row, or in two columns when they do not fit. */
+/** Labelled figures in one row, or in two columns when they are a pair or do not fit. */
 export function FigureCard({ figures }: { figures: Figure[] }) {
   const { width, fontScale } = useWindowDimensions();
   const rowWidth = fontScale * figures.reduce((sum, figure) => sum + estimateWidth(figure), 0);
-  const fitsOneRow = rowWidth <= width - HORIZONTAL_SPACE;
+  const usesColumns = figures.length === 2 || rowWidth > width - HORIZONTAL_SPACE;
   return (
     <Card style={styles.card}>
       {figures.map(({ label, text, tone = 'neutral' }) => (
-        <View key={label} accessible aria-label={`${label}: ${text}`} style={!fitsOneRow && styles.column}>
+        <View key={label} accessible aria-label={`${label}: ${text}`} style={usesColumns && styles.column}>
           <AppText variant="caption" color="secondaryText">
             {label}
           </AppText>

@@ -86,7 +86,7 @@ test.each(['line', 'bar'])('one spike among 20,160 samples is read at its true v
 test('the tooltip stays inside the chart at every position', () => {
   const lefts = Array.from(
     { length: 289 },
-    (_, x) => getTooltipPosition({ x, y: 8 }, { width: 200, height: 54 }, 288).left,
+    (_, x) => getTooltipPosition({ x, y: 8, gap: 14 }, { width: 200, height: 54 }, 288).left,
   );
 
   expect([Math.min(...lefts), Math.max(...lefts)]).toEqual([0, 88]);

@@ -67,7 +67,7 @@ export function InteractiveChart({ data, color, summary, headline }: Interactive
               <AxisLabels layout={layout} />
               <Animated.View testID="scrub-overlay" style={[styles.overlay, scrubVisibility]}>
                 <ScrubMarker selection={selection} layout={layout} kind={kind} color={colors[color]} />
-                <ScrubTooltip selection={selection} layout={layout} chartWidth={width} />
+                <ScrubTooltip selection={selection} layout={layout} kind={kind} chartWidth={width} />
               </Animated.View>
             </>
           )}

@@ -3,6 +3,9 @@ import { Area, Line, Scatter, type PointsArray } from 'victory-native';
 
 import { applyOpacity } from '../../../theme/colors';
 
+/** Above this, a full-width stroke would merge neighbouring peaks into a band. */
+const DENSE_POINT_COUNT = 150;
+
 interface LineMarksProps {
   points: PointsArray;
   color: string;
@@ -30,11 +33,17 @@ export function LineMarks({ points, color, bottomY }: LineMarksProps) {
         <LinearGradient
           start={vec(0, 0)}
           end={vec(0, bottomY)}
-          colors={[applyOpacity(color, 0.36), applyOpacity(color, 0.01)]}
+          colors={[applyOpacity(color, 0.36), applyOpacity(color, 0.03)]}
         />
       </Area>
-      <Line points={points} color={color} strokeWidth={2} strokeJoin="round" strokeCap="round" />
-      <Scatter points={selectDots(points)} color={color} radius={3.5} />
+      <Line
+        points={points}
+        color={color}
+        strokeWidth={points.length > DENSE_POINT_COUNT ? 1.5 : 2.25}
+        strokeJoin="round"
+        strokeCap="round"
+      />
+      <Scatter points={selectDots(points)} color={color} radius={4} />
     </>
   );
 }
