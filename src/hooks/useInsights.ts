@@ -50,6 +50,8 @@ export function useSignalSession() {
   return useMutation({
     mutationFn: ({ session, signal }: { session: Session; signal: SessionSignal }) =>
       signalSession(runtime, connectionId, session, signal),
-    onSettled: () => void refreshInsights(),
+    onSettled: () => {
+      void refreshInsights();
+    },
   });
 }

@@ -70,6 +70,16 @@ function getStepIndexes({ min, max }: Extent, step: number): Extent {
   return { min: Math.floor(roundFloatError(min / step)), max: Math.ceil(roundFloatError(max / step)) };
 }
 
+/** Centres a flat line, unless that would put a tick below 0 or above 100%. */
+function getFlatLineIndexes(value: number, step: number, format: ValueFormat): Extent {
+  const nearestIndex = Math.round(value / step);
+  const maxIndex = format.kind === 'percent' && value <= 100 ? Math.round(100 / step) : Infinity;
+  return {
+    min: Math.max(nearestIndex - 1, value >= 0 ? 0 : -Infinity),
+    max: Math.min(nearestIndex + 1, maxIndex),
+  };
+}
+
 function chooseStep(extent: Extent, minStep: number): number {
   const roughStep = extent.max / MAX_INTERVAL_COUNT - extent.min / MAX_INTERVAL_COUNT;
   const powerOfTen = Math.max(minStep, 10 ** Math.floor(Math.log10(roughStep)));
@@ -93,12 +103,9 @@ export function createNumberTicks(values: number[], format: ValueFormat): Tick[]
   const extentInUnit = { min: extent.min / unit.size, max: extent.max / unit.size };
   const step = chooseStep(extentInUnit, getMinStep(values, unit, format));
 
-  const indexes = getStepIndexes(extentInUnit, step);
-  if (indexes.min === indexes.max) {
-    // A flat line is centred, unless that would put a tick below 0 or above 100%.
-    indexes.min -= extent.min === 0 ? 0 : 1;
-    indexes.max += format.kind === 'percent' && extent.max === 100 ? 0 : 1;
-  }
+  const enclosingIndexes = getStepIndexes(extentInUnit, step);
+  const isFlat = extent.min === extent.max || enclosingIndexes.min === enclosingIndexes.max;
+  const indexes = isFlat ? getFlatLineIndexes(extentInUnit.min, step, format) : enclosingIndexes;
   return Array.from({ length: indexes.max - indexes.min + 1 }, (_, index) => {
     const valueInUnit = roundFloatError((indexes.min + index) * step);
     return { value: valueInUnit * unit.size, label: formatTick(valueInUnit, unit, format) };

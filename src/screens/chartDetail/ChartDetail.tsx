@@ -40,6 +40,7 @@ export function ChartDetail({ chart, connectionLabel }: ChartDetailProps) {
   const polling = useDashboardPolling(chart.connectionId);
   const refreshInsights = useRefreshInsights();
   const isOffline = !useIsOnline();
+  const isLoading = chart.updatedAt === null && !chart.problem && polling.isRefreshing;
 
   async function refreshAll() {
     await Promise.all([polling.refresh(), refreshInsights()]);
@@ -82,7 +83,7 @@ export function ChartDetail({ chart, connectionLabel }: ChartDetailProps) {
           view={view}
           range={range}
           kind={kind}
-          isLoading={chart.updatedAt === null && !chart.problem && polling.isRefreshing}
+          isLoading={isLoading}
           action={<RefreshButton variant="plain" disabled={isOffline} onRefresh={refreshAll} />}
         />
         {chart.hasHistory && (
@@ -91,7 +92,7 @@ export function ChartDetail({ chart, connectionLabel }: ChartDetailProps) {
         {view.statistics && (
           <FigureCard figures={createStatisticFigures(chart, view.series, view.statistics)} />
         )}
-        {view.isSparse && !chart.problem && (
+        {view.isSparse && !chart.problem && !isLoading && (
           <SparseRangeNotice connectionId={chart.connectionId} onAddWidget={openWidgetSetup} />
         )}
         <ChartNotes chart={chart} view={view} kind={kind} />

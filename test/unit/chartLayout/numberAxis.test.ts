@@ -25,6 +25,10 @@ test('a flat line is centred between two ticks', () => {
   expect(getLabels([5, 5])).toEqual(['4', '5', '6']);
 });
 
+test('a flat line between two round values is centred too', () => {
+  expect(getLabels([7.7105 * MEGABYTE], { kind: 'bytes' })).toEqual(['7.7 MB', '7.71 MB', '7.72 MB']);
+});
+
 test('a flat line at zero gets no negative tick', () => {
   expect(getLabels([0, 0, 0])).toEqual(['0', '1']);
 });
