@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ChartHeadline } from '../../components/charts/interactive/ChartHeadline';
 import { PLOT_HEIGHT, X_AXIS_HEIGHT } from '../../components/charts/interactive/chartMetrics';
@@ -64,30 +64,30 @@ export function ChartSection({ chart, view, range, kind, isLoading, action }: Ch
   const headline = (
     <ChartHeadline value={formatValue(chart.value, format)} caption={chart.valueCaption} action={action} />
   );
+  const placeholder = isLoading ? (
+    <SkeletonGroup label="Loading chart">
+      <Skeleton height={CHART_HEIGHT} borderRadius={radius.card} />
+    </SkeletonGroup>
+  ) : (
+    <EmptyChart chart={chart} range={range} />
+  );
+  const rangeText = chart.hasHistory ? `, ${CHART_RANGES[range].description}` : '';
+  const summary = `${kind === 'line' ? 'Line' : 'Bar'} chart${rangeText}. ${createSpokenSummary(
+    chart,
+    view.series,
+  )}`;
 
-  if (view.statistics) {
-    const rangeText = chart.hasHistory ? `, ${CHART_RANGES[range].description}` : '';
-    const summary = `${kind === 'line' ? 'Line' : 'Bar'} chart${rangeText}. ${createSpokenSummary(
-      chart,
-      view.series,
-    )}`;
-    return <InteractiveChart data={data} color={chart.color} summary={summary} headline={headline} />;
-  }
   return (
-    <View style={styles.section}>
-      {headline}
-      {isLoading ? (
-        <SkeletonGroup label="Loading chart">
-          <Skeleton height={CHART_HEIGHT} borderRadius={radius.card} />
-        </SkeletonGroup>
-      ) : (
-        <EmptyChart chart={chart} range={range} />
-      )}
-    </View>
+    <InteractiveChart
+      data={data}
+      color={chart.color}
+      summary={summary}
+      headline={headline}
+      placeholder={placeholder}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
   empty: { minHeight: CHART_HEIGHT, paddingVertical: spacing.lg },
 });

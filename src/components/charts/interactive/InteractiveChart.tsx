@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createChartLayout, type PlotData } from '../../../domain/chartLayout/chartLayout';
+import { isDrawnPoint } from '../../../domain/charts/points';
 import { useTheme } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import type { SeriesColor } from '../../../types/chart';
@@ -18,22 +19,27 @@ import { useScrub } from './useScrub';
 const UNSELECTED_BAR_OPACITY = 0.4;
 
 interface InteractiveChartProps {
-  /** Must have at least one value. */
   data: PlotData;
   color: SeriesColor;
   /** What a screen reader says in place of the plot. */
   summary: string;
   /** A ChartHeadline. */
   headline: ReactNode;
+  /** Replaces the plot while `data` has no value. The headline stays mounted, and so does a press on it. */
+  placeholder?: ReactNode;
 }
 
-export function InteractiveChart({ data, color, summary, headline }: InteractiveChartProps) {
+export function InteractiveChart({ data, color, summary, headline, placeholder }: InteractiveChartProps) {
   const { colors } = useTheme();
   const characterWidth = useCharacterWidth();
   const [width, setWidth] = useState(0);
+  const hasValue = data.series.points.some(isDrawnPoint);
   const layout = useMemo(
-    () => (width > 0 ? createChartLayout(data, { width, plotHeight: PLOT_HEIGHT, characterWidth }) : null),
-    [data, width, characterWidth],
+    () =>
+      hasValue && width > 0
+        ? createChartLayout(data, { width, plotHeight: PLOT_HEIGHT, characterWidth })
+        : null,
+    [data, hasValue, width, characterWidth],
   );
 
   const { kind } = data;
@@ -51,28 +57,32 @@ export function InteractiveChart({ data, color, summary, headline }: Interactive
           <ScrubHeadline selection={selection} />
         </Animated.View>
       </View>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="img"
-          aria-label={summary}
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
-          style={styles.plot}
-        >
-          {layout && (
-            <>
-              <Animated.View style={[styles.overlay, canvasVisibility]}>
-                <ChartCanvas layout={layout} kind={kind} color={colors[color]} gridColor={colors.border} />
-              </Animated.View>
-              <AxisLabels layout={layout} />
-              <Animated.View testID="scrub-overlay" style={[styles.overlay, scrubVisibility]}>
-                <ScrubMarker selection={selection} layout={layout} kind={kind} color={colors[color]} />
-                <ScrubTooltip selection={selection} layout={layout} kind={kind} chartWidth={width} />
-              </Animated.View>
-            </>
-          )}
-        </View>
-      </GestureDetector>
+      {hasValue ? (
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            accessible
+            role="img"
+            aria-label={summary}
+            onLayout={event => setWidth(event.nativeEvent.layout.width)}
+            style={styles.plot}
+          >
+            {layout && (
+              <>
+                <Animated.View style={[styles.overlay, canvasVisibility]}>
+                  <ChartCanvas layout={layout} kind={kind} color={colors[color]} gridColor={colors.border} />
+                </Animated.View>
+                <AxisLabels layout={layout} />
+                <Animated.View testID="scrub-overlay" style={[styles.overlay, scrubVisibility]}>
+                  <ScrubMarker selection={selection} layout={layout} kind={kind} color={colors[color]} />
+                  <ScrubTooltip selection={selection} layout={layout} kind={kind} chartWidth={width} />
+                </Animated.View>
+              </>
+            )}
+          </View>
+        </GestureDetector>
+      ) : (
+        placeholder
+      )}
     </View>
   );
 }
