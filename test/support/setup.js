@@ -1,4 +1,8 @@
-require('react-native-reanimated').setUpTests();
+const { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } = require('react-native-reanimated');
+
+setUpTests();
+// @gorhom/bottom-sheet passes dependency arrays, about which Reanimated warns for every sheet.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 require('@shopify/flash-list/jestSetup');
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
