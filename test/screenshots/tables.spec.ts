@@ -27,7 +27,7 @@ function getButton(page: Page, name: string | RegExp) {
 }
 
 test('schemas and tables', async ({ page, openApp }) => {
-  await openApp({ path: '/tables/public/orders' });
+  await openApp({ scenario: 'free', path: '/tables/public/orders' });
   await expect(getCell(page, 'id')).toBeVisible();
   await getButton(page, 'Back').tap();
   await expect(getButton(page, /^public, /)).toBeVisible();
@@ -45,7 +45,7 @@ test('schemas and tables', async ({ page, openApp }) => {
 });
 
 test('sort and filter', async ({ page, openApp }) => {
-  await openApp({ path: '/tables/public/orders' });
+  await openApp({ scenario: 'free', path: '/tables/public/orders' });
   await getButton(page, 'Sort').tap();
   await page.getByRole('radio', { name: 'Descending' }).tap();
   await captureScreen(page, 'tables-sort');
@@ -75,7 +75,7 @@ test('sort and filter', async ({ page, openApp }) => {
 });
 
 test('cell actions, menu and structure', async ({ page, openApp }) => {
-  await openApp({ path: '/tables/public/orders' });
+  await openApp({ scenario: 'free', path: '/tables/public/orders' });
   await getCell(page, 'total').click({ delay: 800 });
   await captureScreen(page, 'tables-cell');
   await getButton(page, 'Close').tap();
@@ -88,7 +88,7 @@ test('cell actions, menu and structure', async ({ page, openApp }) => {
 });
 
 test('record and related rows', async ({ page, openApp }) => {
-  await openApp({ path: '/tables/public/orders' });
+  await openApp({ scenario: 'free', path: '/tables/public/orders' });
   await getCell(page, 'customer_id').tap();
   const ordersLink = getButton(page, /^orders by customer_id, /);
   await expect(ordersLink).toBeAttached();
@@ -103,7 +103,7 @@ test('record and related rows', async ({ page, openApp }) => {
 
 test('loading, offline, failed and paused', async ({ page, openApp, standIn, shop }) => {
   await standIn.addFault({ kind: 'hold', bodyIncludes: 'limit 50 offset 0' });
-  await openApp({ path: '/tables/public/customers' });
+  await openApp({ scenario: 'free', path: '/tables/public/customers' });
   await expect(getButton(page, 'Sort')).toBeVisible();
   await captureScreen(page, 'tables-browser-loading');
   await standIn.clearFaults();
@@ -127,7 +127,7 @@ test('loading, offline, failed and paused', async ({ page, openApp, standIn, sho
 
 test('token rejected', async ({ page, openApp, standIn }) => {
   await standIn.addFault({ kind: 'unauthorized', pathIncludes: '/database/query' });
-  await openApp({ path: '/tables' });
+  await openApp({ scenario: 'free', path: '/tables' });
   await expect(page.getByText('Could not load schemas')).toBeVisible();
   await captureScreen(page, 'tables-schemas-token-rejected');
 });
@@ -135,7 +135,7 @@ test('token rejected', async ({ page, openApp, standIn }) => {
 test('long values and empty states', async ({ page, openApp, standIn }) => {
   const project = await standIn.createProject({ sql: EDGE_CASES_SQL });
 
-  await openApp({ project, path: `/tables/public/${LONG_TABLE_NAME}` });
+  await openApp({ scenario: 'free', project, path: `/tables/public/${LONG_TABLE_NAME}` });
   await expect(getCell(page, 'renewal_\\w+')).toBeVisible();
   await captureScreen(page, 'tables-browser-long-names', { includesNarrow: true });
   await getCell(page, 'renewal_\\w+').tap();
@@ -144,20 +144,20 @@ test('long values and empty states', async ({ page, openApp, standIn }) => {
   await page.getByText('Show more').tap();
   await captureScreen(page, 'tables-record-partial-value');
 
-  await openApp({ project, path: '/tables/public/pets' });
+  await openApp({ scenario: 'free', project, path: '/tables/public/pets' });
   await getCell(page, 'owner_id').tap();
   await expect(page.getByText('Referenced record not found')).toBeVisible();
   await captureScreen(page, 'tables-record-not-found');
 
-  await openApp({ project, path: '/tables/public/pet_counts' });
+  await openApp({ scenario: 'free', project, path: '/tables/public/pet_counts' });
   await expect(page.getByText('Not populated yet')).toBeVisible();
   await captureScreen(page, 'tables-browser-not-populated');
 
-  await openApp({ project, path: '/tables/public/owners' });
+  await openApp({ scenario: 'free', project, path: '/tables/public/owners' });
   await expect(page.getByText('No rows yet')).toBeVisible();
   await captureScreen(page, 'tables-browser-empty');
 
-  await openApp({ project, path: '/tables' });
+  await openApp({ scenario: 'free', project, path: '/tables' });
   await getButton(page, /^staging, /).tap();
   await expect(page.getByText('No tables')).toBeVisible();
   await captureScreen(page, 'tables-list-empty');

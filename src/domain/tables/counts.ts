@@ -14,7 +14,7 @@ import type { Runtime } from '../runtime';
 import type { IncomingLink } from './links';
 import { readRows } from './readRows';
 
-const SLOW_PAGE_MS = 3 * SECOND_MS;
+const SLOW_PAGE_MS = 5 * SECOND_MS;
 /** Bounds the work of one statement for a table that thousands of others reference. */
 export const MAX_COUNTED_LINKS = 100;
 

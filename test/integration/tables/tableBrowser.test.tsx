@@ -15,6 +15,13 @@ beforeAll(async () => {
   });
 });
 
+// On a busy machine the real clock would make a page count as slow, which suppresses the count and the prefetch.
+let clock;
+beforeEach(() => {
+  clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+});
+afterEach(() => clock.mockRestore());
+
 function openTable(name: string, options = {}) {
   return renderApp({ standIn, project, path: `tables/public/${name}`, ...options });
 }
@@ -74,6 +81,20 @@ test('each page is requested once, one page ahead', async () => {
 
   await screen.findByText('51–100 of 120');
   await waitFor(() => expect(listPageOffsets()).toEqual(['0', '50', '100']));
+});
+
+test('a slow page is followed by no count and no prefetch', async () => {
+  await standIn.addFault({ kind: 'hold', bodyIncludes: 'limit 50' });
+  const { runtime } = await openTable('tickets');
+  await waitFor(() => expect(listPageOffsets()).toEqual(['0']));
+
+  clock.mockReturnValue(Date.now() + 5000);
+  await standIn.clearFaults();
+  await screen.findByLabelText('id, row 1: 1');
+  await waitFor(() => expect(runtime.queryClient.isFetching()).toBe(0));
+
+  expect(listPageOffsets()).toEqual(['0']);
+  expect(screen.getByText('1–50')).toBeOnTheScreen();
 });
 
 test('a new sort returns to the first page', async () => {
