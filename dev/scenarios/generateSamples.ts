@@ -40,21 +40,24 @@ function getGrowthAgeMs(ageMs: number, seed: number): number {
   return ageMs + 2 * getOffsetMs(MINUTE_MS) + getOffsetMs(4 * HOUR_MS);
 }
 
-function createGrowthModel(weeklyGrowth: number, step: number): Model {
+/** Grows by a fifth in the week, in multiples of `step`. A busier last hour gives a small table a visible slope. */
+function createGrowthModel(step: number): Model {
   return (latest, ageMs, seed) => {
-    const growth = (latest * weeklyGrowth * getGrowthAgeMs(ageMs, seed)) / SAMPLE_RETENTION_MS;
-    return latest - Math.round(growth / step) * step;
+    const growthAgeMs = getGrowthAgeMs(ageMs, seed);
+    const steadyGrowth = (0.2 * latest * growthAgeMs) / SAMPLE_RETENTION_MS;
+    const recentGrowth = Math.min(0.1 * latest, 150 * step) * Math.min(1, growthAgeMs / HOUR_MS);
+    return latest - Math.round((steadyGrowth + recentGrowth) / step) * step;
   };
 }
 
-const TABLE_ROWS_MODEL = createGrowthModel(0.2, 1);
+const TABLE_ROWS_MODEL = createGrowthModel(1);
 const MODELS: Partial<Record<string, Model>> = {
   activeConnections: (latest, ageMs, seed) => {
     const variation = 0.2 * getDailyCycle(ageMs) + 0.15 * getNoise(ageMs, 40 * MINUTE_MS, seed);
     const jitter = 3 * getJitter(ageMs, seed);
     return Math.max(1, Math.round(latest * (1 + variation) + jitter + 28 * getIncidentLevel(ageMs)));
   },
-  dbSize: createGrowthModel(0.2, 1024),
+  dbSize: createGrowthModel(1024),
   cacheHit: (latest, ageMs, seed) => {
     const variation = 0.2 * getJitter(ageMs, seed) + 0.3 * getNoise(ageMs, 3 * HOUR_MS, seed);
     const percent = latest - Math.abs(variation) - 3 * getIncidentLevel(ageMs);

@@ -45,16 +45,24 @@ test('the first sample is a visible point', async ({ page, openApp }) => {
   await expect(getSizeCard(page).locator('circle').last()).toBeVisible();
 });
 
-test('a new sample does not move the cards', async ({ page, openApp }) => {
-  await openApp({ scenario: 'free' });
+test('a new value does not move the layout', async ({ page, openApp, standIn }) => {
+  const project = await standIn.createProject();
+  await openApp({ scenario: 'free', project });
   await expect(page.getByRole('button', { name: /^API requests: \d/ })).toBeVisible();
-  const lastHeading = page.getByRole('heading', { name: 'Largest tables' });
-  const initialBox = await lastHeading.boundingBox();
+  const tablesHeading = page.getByRole('heading', { name: 'Largest tables' });
+  const initialHeadingBox = await tablesHeading.boundingBox();
+  const initialTrendBox = await getSizeCard(page).getByText('First sample').boundingBox();
+  await project.query('create table events as select generate_series(1, 50000)');
 
   await page.getByRole('button', { name: 'Refresh', exact: true }).click();
 
-  await expect(getSizeCard(page)).not.toContainText('First sample');
-  expect(await lastHeading.boundingBox()).toEqual(initialBox);
+  const trend = getSizeCard(page).getByText(/MB in \d/);
+  await expect(trend).toBeVisible();
+  await getSizeCard(page).evaluate(card =>
+    Promise.all(card.getAnimations({ subtree: true }).map(animation => animation.finished)),
+  );
+  expect((await trend.boundingBox())?.y).toBe(initialTrendBox?.y);
+  expect(await tablesHeading.boundingBox()).toEqual(initialHeadingBox);
 });
 
 test('dragging a card by its handle reorders the dashboard', async ({ page, openApp }) => {

@@ -24,7 +24,7 @@ export function CardRow({ card, actions = [], onPress, control }: CardRowProps) 
       icon={card.kind === 'tables' ? TABLE_CHART_ICON : getChartIcon(card.chart)}
       tone={card.kind === 'tables' ? 'violet' : card.chart.color}
       title={card.title}
-      subtitle={isQueryChart ? 'Your chart' : 'Built in'}
+      subtitle={isQueryChart ? 'Your chart' : undefined}
       onPress={onPress}
       actions={control}
     />

@@ -47,7 +47,7 @@ export function EditDashboardScreen() {
     <Screen>
       <ScreenHeader title="Edit dashboard" subtitle={connection.label} />
       <ScreenScrollView>
-        <AppText color="secondaryText">Drag to reorder. Tap a card to hide it or make it the lead.</AppText>
+        <AppText color="secondaryText">Drag a card to move it, or tap it for options.</AppText>
         {leadCard && (
           <>
             <SectionLabel>Lead card</SectionLabel>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListGroup } from '../../components/common/ListGroup';
@@ -63,38 +62,36 @@ export function DashboardCards({ connectionId, leadControl }: DashboardCardsProp
     );
   }
   return (
-    <LayoutAnimationConfig skipEntering>
-      <View style={styles.column}>
-        {(leadCard ? [[leadCard], ...rows] : rows).map(row => (
-          <View key={row[0]!.id} style={styles.row}>
-            {row.map(card => (
-              <View key={card.id} style={styles.cell}>
-                {renderCard(card, row.length > 1)}
-              </View>
-            ))}
-          </View>
-        ))}
-        {!hasQueryChart && (
-          <ListGroup>
-            <ListRow
-              icon="chart-line"
-              title="Chart your own data"
-              subtitle="Signups, revenue or anything in a table. No SQL needed."
-              hasChevron
-              onPress={openChartBuilder}
-            />
-          </ListGroup>
-        )}
-        <Button
-          variant="text"
-          isCompact
-          icon="tune-variant"
-          label="Arrange cards"
-          onPress={openEditDashboard}
-          style={styles.editButton}
-        />
-      </View>
-    </LayoutAnimationConfig>
+    <View style={styles.column}>
+      {(leadCard ? [[leadCard], ...rows] : rows).map(row => (
+        <View key={row[0]!.id} style={styles.row}>
+          {row.map(card => (
+            <View key={card.id} style={styles.cell}>
+              {renderCard(card, row.length > 1)}
+            </View>
+          ))}
+        </View>
+      ))}
+      {!hasQueryChart && (
+        <ListGroup>
+          <ListRow
+            icon="chart-line"
+            title="Chart your own data"
+            subtitle="Signups, revenue or anything in a table. No SQL needed."
+            hasChevron
+            onPress={openChartBuilder}
+          />
+        </ListGroup>
+      )}
+      <Button
+        variant="text"
+        isCompact
+        icon="tune-variant"
+        label="Arrange cards"
+        onPress={openEditDashboard}
+        style={styles.editButton}
+      />
+    </View>
   );
 }
 

@@ -13,9 +13,14 @@ interface HomeMenuProps {
   onClose: () => void;
 }
 
+function ProBadge() {
+  return <Badge label="Pro" icon="lock-outline" />;
+}
+
 export function HomeMenu({ connectionId, isOpen, onClose }: HomeMenuProps) {
-  const { openEditDashboard, openWidgets } = useHomeNavigation(connectionId);
+  const { openChartBuilder, openEditDashboard, openWidgets } = useHomeNavigation(connectionId);
   const [isAutoRefreshEnabled, setAutoRefreshEnabled] = usePreference('isAutoRefreshEnabled');
+  const areChartsLocked = useIsFeatureLocked('charts');
   const areWidgetsLocked = useIsFeatureLocked('widgets');
 
   function closeAndOpen(openScreen: () => void) {
@@ -26,6 +31,16 @@ export function HomeMenu({ connectionId, isOpen, onClose }: HomeMenuProps) {
   return (
     <Sheet title="Dashboard" isOpen={isOpen} onClose={onClose}>
       <ListGroup>
+        <ListRow
+          aria-label="Add chart"
+          icon="plus"
+          tone="pink"
+          title="Add chart"
+          subtitle="From any table, without SQL"
+          trailing={areChartsLocked && <ProBadge />}
+          hasChevron
+          onPress={() => closeAndOpen(openChartBuilder)}
+        />
         <ListRow
           aria-label="Edit dashboard"
           icon="view-dashboard-edit-outline"
@@ -41,14 +56,14 @@ export function HomeMenu({ connectionId, isOpen, onClose }: HomeMenuProps) {
           tone="violet"
           title="Widgets"
           subtitle="Put a chart on your home screen"
-          trailing={areWidgetsLocked && <Badge label="Pro" icon="lock-outline" />}
+          trailing={areWidgetsLocked && <ProBadge />}
           hasChevron
           onPress={() => closeAndOpen(openWidgets)}
         />
         <SwitchRow
           icon="autorenew"
           title="Auto-refresh"
-          subtitle="Every 30 s while Home or a chart is open"
+          subtitle="Every 30 s while on screen"
           value={isAutoRefreshEnabled}
           onChange={setAutoRefreshEnabled}
         />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { RefreshButton } from '../../components/charts/RefreshButton';
 import { RefreshErrorBanner } from '../../components/charts/RefreshErrorBanner';
 import { IconButton } from '../../components/common/IconButton';
@@ -14,11 +15,15 @@ import { LiveToggle } from './LiveToggle';
 import { useHome } from './useHome';
 import { useHomeNavigation } from './useHomeNavigation';
 
+/** On a narrower screen a third button would truncate the project's label. The menu also has Add chart. */
+const MIN_WIDTH_FOR_ADD_BUTTON = 360;
+
 export function HomeScreen() {
   const { connectionId, updatedAt, problem, error, refresh, pollIntervalMs, isPolling, isExpectingData } =
     useHome();
   const { openChartBuilder } = useHomeNavigation(connectionId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasAddButton = useWindowDimensions().width >= MIN_WIDTH_FOR_ADD_BUTTON;
   const isOffline = problem === 'offline';
 
   function renderContent() {
@@ -48,7 +53,7 @@ export function HomeScreen() {
         actions={
           <>
             <RefreshButton key={connectionId} disabled={isOffline} onRefresh={refresh} />
-            <IconButton icon="plus" label="Add chart" onPress={openChartBuilder} />
+            {hasAddButton && <IconButton icon="plus" label="Add chart" onPress={openChartBuilder} />}
             <IconButton
               icon="dots-horizontal"
               label="Dashboard options"

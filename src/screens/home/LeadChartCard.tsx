@@ -12,7 +12,7 @@ import { CardPlot } from './CardPlot';
 import { TrendLine } from './CardTrend';
 import { CardValue } from './CardValue';
 
-const CONTROL_WIDTH = 124;
+const CONTROL_WIDTH = 112;
 
 interface LeadChartCardProps {
   chart: Chart;
