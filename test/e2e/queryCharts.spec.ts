@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/browser';
+import { startTouch } from '../support/touch';
 
 const SALES_SQL = `
   create table sales (id serial primary key, cents int, is_paid boolean, created_at timestamptz default now());
@@ -77,13 +78,8 @@ test('a sideways drag moves the header with the cells and leaves the first colum
   const pinnedCell = page.getByLabel('n, row 2: 2');
   const pinnedBox = (await pinnedCell.boundingBox())!;
 
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeScrollGesture', {
-    x: 340,
-    y: pinnedBox.y + 20,
-    xDistance: -260,
-    gestureSourceType: 'touch',
-  });
+  const touch = await startTouch(page, { x: 360, y: pinnedBox.y + 20 });
+  await touch.moveTo({ x: 100, y: pinnedBox.y + 20 });
 
   const getLeftEdge = async (label: string) =>
     (await page.getByLabel(label, { exact: true }).boundingBox())!.x;
@@ -92,4 +88,14 @@ test('a sideways drag moves the header with the cells and leaves the first colum
     .toBe(0);
   expect(await getLeftEdge('c6, text')).toBeLessThan(390);
   expect(await pinnedCell.boundingBox()).toEqual(pinnedBox);
+});
+
+test('copying a truncated cell says that the copy is partial', async ({ page, openApp }) => {
+  await openApp({ path: '/queries/new' });
+  await runQuery(page, 'Long', "select repeat('x', 5000000) as body");
+  await page.getByLabel(/^body, row 1/).tap();
+
+  await getButton(page, 'Copy this part').tap();
+
+  await expect(page.getByText('Copied only the first 100,000 characters')).toBeVisible();
 });

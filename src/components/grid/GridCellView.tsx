@@ -26,7 +26,7 @@ interface GridCellViewProps extends CellHandlers {
   isLink: boolean;
 }
 
-export const GridCellView = memo(function GridCellView({
+function GridCellViewContent({
   cell,
   column,
   rowIndex,
@@ -65,7 +65,9 @@ export const GridCellView = memo(function GridCellView({
       {cell.isTruncated && <Icon name="content-cut" size={ICON_SIZE} color="warning" />}
     </Pressable>
   );
-});
+}
+
+export const GridCellView = memo(GridCellViewContent);
 
 const useStyles = createThemedStyles(colors => ({
   cell: {

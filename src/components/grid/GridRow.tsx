@@ -20,7 +20,7 @@ interface GridRowProps extends CellHandlers {
   isLinkCell?: (rowIndex: number, columnIndex: number) => boolean;
 }
 
-export const GridRow = memo(function GridRow({
+function GridRowContent({
   cells,
   columns,
   layout,
@@ -48,7 +48,9 @@ export const GridRow = memo(function GridRow({
       ))}
     </View>
   );
-});
+}
+
+export const GridRow = memo(GridRowContent);
 
 const useStyles = createThemedStyles(colors => ({
   row: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1, borderColor: colors.border },
