@@ -3,7 +3,7 @@ import { getPagePosition } from '../domain/tables/pagePosition';
 import { fetchPage } from '../domain/tables/rows';
 import { hasFailureKind } from '../networking/errors';
 import type { RelationDetails } from '../types/catalog';
-import type { TableView } from '../types/tableView';
+import type { RowTotal, TableView } from '../types/tableView';
 import { getRowsQueryKey, useSchemaChangeRecovery } from './useCatalog';
 import { useProjectQuery } from './useProjectQuery';
 
@@ -24,7 +24,7 @@ export function useTablePage(relation: RelationDetails, view: TableView, isEnabl
   const allowsFollowUp = pageQuery.isSuccess && !pageQuery.isFetching && !isSlowPage(pageQuery.data);
   const inferredTotal = page ? inferRowTotal(page) : null;
 
-  const totalQuery = useProjectQuery({
+  const totalQuery = useProjectQuery<RowTotal>({
     queryKey: [...getRowsQueryKey(relation), 'total', view.filters],
     // A count that timed out may still be running on the server, so no later page repeats it.
     enabled: ({ state }) =>

@@ -10,7 +10,7 @@ const LEXEME_PATTERN = /"[^"\\]*(?:\\[\s\S]?[^"\\]*)*"?|[{}[\],:]|[^\s"{}[\],:]+
 const TOKEN_CHUNK_PATTERN = /[\s\S]{1,1000}/gu;
 const NUMBER_PATTERN = /^-?\d/;
 const LITERALS = ['true', 'false', 'null'];
-const MAX_INLINE_LENGTH = 32;
+const MAX_INLINE_LENGTH = 34;
 /** Bounds the output of a deeply nested document, whose indentation would otherwise grow quadratically. */
 const MAX_INDENT_DEPTH = 20;
 
@@ -32,10 +32,12 @@ function getTokenKind(lexeme: string, nextLexeme: string | undefined): JsonToken
   return LITERALS.includes(lexeme) ? 'literal' : 'plain';
 }
 
-/** Returns whether the container that opens at `openingIndex` is short and holds no other container. */
-function fitsOnOneLine(lexemes: string[], openingIndex: number): boolean {
+/** Returns whether the container that opens at `openingIndex` fits on `line` and holds no other container. */
+function fitsOnOneLine(lexemes: string[], openingIndex: number, line: JsonLine): boolean {
+  const usedLength = line.reduce((sum, token) => sum + token.text.length, 0);
+  const availableLength = Math.max(MAX_INLINE_LENGTH - usedLength, 0);
   let length = 0;
-  for (let index = openingIndex + 1; length <= MAX_INLINE_LENGTH; index++) {
+  for (let index = openingIndex + 1; length <= availableLength; index++) {
     const lexeme = lexemes[index];
     if (lexeme === undefined || isOpeningBracket(lexeme)) {
       return false;
@@ -84,7 +86,7 @@ export function formatJsonLines(text: string): JsonLine[] {
 
     if (isOpeningBracket(lexeme)) {
       depth++;
-      isInline = fitsOnOneLine(lexemes, index);
+      isInline = fitsOnOneLine(lexemes, index, line);
     } else if (isClosingBracket(lexeme)) {
       isInline = false;
     }

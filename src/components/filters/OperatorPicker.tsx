@@ -35,7 +35,11 @@ export function OperatorPicker({ value, onChange }: OperatorPickerProps) {
           onPress={() => onChange(operator)}
           style={[styles.option, operator === value && styles.selectedOption]}
         >
-          <AppText variant="bodyMedium" color={operator === value ? 'onFill' : 'text'} numberOfLines={1}>
+          <AppText
+            variant={OPERATOR_LABELS[operator].length === 1 ? 'title' : 'bodyMedium'}
+            color={operator === value ? 'onFill' : 'text'}
+            numberOfLines={1}
+          >
             {OPERATOR_LABELS[operator]}
           </AppText>
         </Touchable>

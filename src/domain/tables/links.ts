@@ -87,6 +87,11 @@ function createRowKeyFilters(relation: RelationDetails, cells: GridCell[]): Filt
   return relation.rowKey.length > 0 ? createKeyFilters(relation, cells, relation.rowKey) : null;
 }
 
+/** A whole uuid would push the rest of the breadcrumb out of view. */
+function abbreviateKeyValue({ value = '' }: Filter): string {
+  return value.replace(/^(.{12}).{8,}$/su, '$1…');
+}
+
 export function createGridRowReference(
   relation: RelationDetails,
   view: TableView,
@@ -97,7 +102,7 @@ export function createGridRowReference(
   return {
     relationName: { schema: relation.schema, name: relation.name },
     locator: filters ? { kind: 'key', filters } : { kind: 'position', view, rowIndex },
-    label: filters ? filters.map(filter => filter.value).join(', ') : 'row',
+    label: filters ? filters.map(abbreviateKeyValue).join(', ') : 'row',
     gridRow: { columnNames: relation.columns.map(column => column.name), cells },
   };
 }
