@@ -13,7 +13,11 @@ export function useCache() {
     queryKey: CACHE_SIZE_QUERY_KEY,
     queryFn: () => getCacheSizeBytes(runtime),
   });
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useFocusEffect(
+    useCallback(() => {
+      void refetch();
+    }, [refetch]),
+  );
   const clearing = useMutation({ mutationFn: () => clearCache(runtime), onSettled: () => refetch() });
   return { sizeBytes, clearing };
 }

@@ -10,10 +10,9 @@ import type { TestProject } from '../../support/standIn';
 
 const standIn = setUpStandIn();
 let shop: TestProject;
-let blog: TestProject;
 beforeAll(async () => {
   shop = await standIn.createProject({ name: 'shop', sql: 'create table shop_orders (id int)' });
-  blog = await standIn.createProject({ name: 'blog', sql: 'create table blog_posts (id int)' });
+  await standIn.createProject({ name: 'blog', sql: 'create table blog_posts (id int)' });
 });
 
 function renderTwoProjects({ token }: { token?: string } = {}) {
@@ -43,7 +42,7 @@ test.each(['Home', 'Tables', 'Queries', 'Storage', 'Settings'])(
     await pressControl(/^Switch project/);
 
     const switcher = within(await screen.findByLabelText('Projects'));
-  expect(switcher.getByRole('radio', { name: 'Acme Store, Healthy' })).toBeChecked();
+    expect(switcher.getByRole('radio', { name: 'Acme Store, Healthy' })).toBeChecked();
   },
 );
 
