@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useConnectionProblem } from '../../hooks/useConnectionProblem';
 import { useActiveConnection } from '../../hooks/useConnections';
 import { RelativeTime } from '../common/RelativeTime';
-import { STATUS_TEXT } from './statusText';
+import { STATUS_TEXT, type StatusText } from './statusText';
 import { SwitcherHeader } from './SwitcherHeader';
+
+const NO_DATA_STATUS: StatusText = { label: 'No data yet', tone: 'secondaryText' };
 
 interface HomeHeaderProps {
   /** Epoch milliseconds of the data on screen, or null before the first refresh. */
@@ -15,9 +17,17 @@ interface HomeHeaderProps {
 export function HomeHeader({ updatedAt, actions }: HomeHeaderProps) {
   const { label } = useActiveConnection();
   const problem = useConnectionProblem();
-  const status = STATUS_TEXT[problem ?? 'ok'];
+  const status = problem === null && updatedAt === null ? NO_DATA_STATUS : STATUS_TEXT[problem ?? 'ok'];
   // A problem is named by the banner below, which leaves this line to the age of the data.
   const prefix = problem ? 'Updated ' : `${status.label} · updated `;
   const statusLine = updatedAt === null ? status.label : <RelativeTime prefix={prefix} timeMs={updatedAt} />;
-  return <SwitcherHeader title={label} statusLine={statusLine} chevronLine="title" actions={actions} />;
+  return (
+    <SwitcherHeader
+      title={label}
+      status={status}
+      statusLine={statusLine}
+      chevronLine="title"
+      actions={actions}
+    />
+  );
 }

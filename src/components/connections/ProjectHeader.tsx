@@ -8,6 +8,15 @@ import { SwitcherHeader } from './SwitcherHeader';
 export function ProjectHeader({ title, actions }: { title: string; actions?: ReactNode }) {
   const { label } = useActiveConnection();
   const problem = useConnectionProblem();
-  const statusLine = problem ? `${label} · ${STATUS_TEXT[problem].label}` : label;
-  return <SwitcherHeader title={title} statusLine={statusLine} chevronLine="status" actions={actions} />;
+  const status = STATUS_TEXT[problem ?? 'ok'];
+  const statusLine = problem ? `${label} · ${status.label}` : label;
+  return (
+    <SwitcherHeader
+      title={title}
+      status={status}
+      statusLine={statusLine}
+      chevronLine="status"
+      actions={actions}
+    />
+  );
 }

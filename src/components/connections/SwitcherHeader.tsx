@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useConnectionProblem } from '../../hooks/useConnectionProblem';
 import { useActiveConnection } from '../../hooks/useConnections';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -10,10 +9,11 @@ import { Sheet } from '../common/Sheet';
 import { StatusDot } from '../common/StatusDot';
 import { Touchable } from '../common/Touchable';
 import { ConnectionList } from './ConnectionList';
-import { STATUS_TEXT } from './statusText';
+import type { StatusText } from './statusText';
 
 interface SwitcherHeaderProps {
   title: string;
+  status: StatusText;
   statusLine: ReactNode;
   /** The line that names the project gets the chevron. */
   chevronLine: 'title' | 'status';
@@ -21,9 +21,8 @@ interface SwitcherHeaderProps {
 }
 
 /** A tab's header. Pressing its text opens the connection switcher. */
-export function SwitcherHeader({ title, statusLine, chevronLine, actions }: SwitcherHeaderProps) {
+export function SwitcherHeader({ title, status, statusLine, chevronLine, actions }: SwitcherHeaderProps) {
   const { label } = useActiveConnection();
-  const status = STATUS_TEXT[useConnectionProblem() ?? 'ok'];
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const closeSwitcher = () => setIsSwitcherOpen(false);
 

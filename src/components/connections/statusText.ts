@@ -1,7 +1,12 @@
 import type { ConnectionProblem } from '../../hooks/useConnectionProblem';
 import type { Tone } from '../../theme/colors';
 
-export const STATUS_TEXT: Record<ConnectionProblem | 'ok', { label: string; tone: Tone }> = {
+export interface StatusText {
+  label: string;
+  tone: Tone;
+}
+
+export const STATUS_TEXT: Record<ConnectionProblem | 'ok', StatusText> = {
   ok: { label: 'Healthy', tone: 'accent' },
   offline: { label: 'Offline', tone: 'warning' },
   rateLimited: { label: 'Rate limited', tone: 'warning' },
