@@ -30,9 +30,7 @@ function BucketSummary({ buckets }: { buckets: Bucket[] }) {
       <View style={styles.summaryTexts}>
         <AppText variant="value">{formatPlural(buckets.length, 'bucket')}</AppText>
         <AppText variant="caption" color="secondaryText">
-          {publicCount === 0
-            ? 'All private'
-            : `${formatCount(publicCount)} public: anyone with a link can read the files`}
+          {formatCount(publicCount)} public · {formatCount(buckets.length - publicCount)} private
         </AppText>
       </View>
       <IconBox icon="cloud-outline" size={52} />
