@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers';
 import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
 import { listApiKeys } from '../apiKeys';
@@ -122,7 +121,7 @@ export function createProjectRoutes(registry: ProjectRegistry, restoreDurationMs
     }
     project.status = PROJECT_STATUSES.restoring;
     if (restoreDurationMs !== undefined) {
-      setTimeout(() => (project.status = PROJECT_STATUSES.active), restoreDurationMs).unref();
+      setTimeout(() => (project.status = PROJECT_STATUSES.active), restoreDurationMs);
     }
     response.end();
   });
