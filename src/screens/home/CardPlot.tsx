@@ -14,7 +14,7 @@ export function CardPlot({ chart, height }: { chart: Chart; height: number }) {
   const hasStaleData = chart.value !== null && chart.series.points.length > 1;
   return (
     <View style={[styles.problem, { minHeight: height }]}>
-      <AppText variant="caption" color="warning" numberOfLines={5} style={styles.problemText}>
+      <AppText variant="caption" color="warning" numberOfLines={8} style={styles.problemText}>
         {chart.problem}
       </AppText>
       {hasStaleData && <Sparkline chart={chart} height={height} style={[styles.plot, styles.stalePlot]} />}

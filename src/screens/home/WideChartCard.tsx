@@ -26,7 +26,7 @@ export function WideChartCard({ chart, onPress }: { chart: Chart; onPress: () =>
           <CardValue chart={chart} variant="value" />
           {chart.isTruncated && <TruncatedBadge />}
         </View>
-        {chart.notes.length > 0 && (
+        {!chart.problem && chart.notes.length > 0 && (
           <AppText variant="caption" color="secondaryText">
             {chart.notes.join(' ')}
           </AppText>
