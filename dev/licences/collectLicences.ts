@@ -4,9 +4,10 @@ import { join } from 'node:path';
 const FONT_DIRECTORY = 'src/assets/fonts';
 const FONT_LICENCE_SUFFIX = '-LICENSE.txt';
 
-/** Joins hard-wrapped lines, so that the text wraps at the width of a phone. */
+/** Joins hard-wrapped lines and drops rules, so that the text wraps at the width of a phone. */
 function readLicenceText(path: string): string {
   return readFileSync(path, 'utf8')
+    .replace(/^-{4,}\s*$/gm, '')
     .trim()
     .split(/\r?\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())

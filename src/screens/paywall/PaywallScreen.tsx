@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BillingNotice } from '../../components/billing/BillingNotice';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -19,9 +19,13 @@ import { BENEFITS, DEFAULT_REASON, REASONS } from './paywallText';
 import { PlanPicker } from './PlanPicker';
 import { RenewalTerms } from './RenewalTerms';
 
+/** Below this window height, the plans come before the benefits so that they show without scrolling. */
+const MIN_FULL_LAYOUT_HEIGHT = 780;
+
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>) {
   const showToast = useToast();
   const isFocused = useIsFocused();
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const hasSubscription = useRuntimeSelector(isSubscribed);
   const plans = usePlans();
   const request = useBillingRequest();
@@ -53,15 +57,16 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         />
       </View>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <Logo />
+        {!isShortWindow && <Logo />}
         <View>
           <AppText role="heading" variant="hero" maxFontSizeMultiplier={1.3}>
             Rowlight Pro
           </AppText>
           <AppText color="secondaryText">{feature ? REASONS[feature] : DEFAULT_REASON}</AppText>
         </View>
-        <FeatureList items={BENEFITS} />
+        {!isShortWindow && <FeatureList items={BENEFITS} />}
         <PlanPicker plans={plans} selectedPlanId={selectedPlan?.id} onSelect={setChosenPlanId} />
+        {isShortWindow && <FeatureList items={BENEFITS} />}
       </ScreenScrollView>
       <ScreenFooter style={styles.footer}>
         <BillingNotice result={request.data} />

@@ -23,7 +23,7 @@ export function WidgetsRow() {
       icon="widgets-outline"
       tone="pink"
       title="Widgets"
-      subtitle={widgetCount === 0 ? 'Key numbers on your home screen' : formatPlural(widgetCount, 'widget')}
+      subtitle={widgetCount === 0 ? 'For your home screen' : formatPlural(widgetCount, 'widget')}
       trailing={isLocked && <Badge label="Pro" icon="lock" />}
       hasChevron
       onPress={openWidgets}
