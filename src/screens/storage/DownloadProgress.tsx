@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
 import { createThemedStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
 import { formatBytes } from '../../utils/formatNumber';
@@ -16,7 +15,7 @@ export function DownloadProgress({ receivedBytes, totalBytes, onCancel }: Downlo
   const styles = useStyles();
   const percent = Math.min(100, Math.round((100 * receivedBytes) / Math.max(totalBytes, 1)));
   return (
-    <Card style={styles.card}>
+    <View style={styles.panel}>
       <View
         accessible
         role="progressbar"
@@ -35,16 +34,16 @@ export function DownloadProgress({ receivedBytes, totalBytes, onCancel }: Downlo
         </AppText>
       </View>
       <Button variant="outlined" isCompact label="Cancel" onPress={onCancel} />
-    </Card>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: {
-    position: 'absolute',
-    left: spacing.xl,
-    right: spacing.xl,
-    bottom: spacing.xl,
+  panel: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
