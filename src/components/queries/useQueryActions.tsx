@@ -47,6 +47,13 @@ export function useQueryActions(
 
   return [
     { label: 'Duplicate', icon: 'content-copy', tone: 'blue', onPress: duplicateQuery },
-    { label: 'Delete', icon: 'trash-can-outline', tone: 'danger', onPress: deleteQuery },
+    {
+      label: 'Delete',
+      icon: 'trash-can-outline',
+      tone: 'danger',
+      onPress: () => {
+        void deleteQuery();
+      },
+    },
   ];
 }

@@ -54,7 +54,13 @@ export function ResultBar({ editor, outcome, result }: ResultBarProps) {
           <AppText color="secondaryText">{` · ${formatDuration(outcome.durationMs)}`}</AppText>
         </AppText>
         {!outcome.isWrite && <ChartChip editor={editor} outcome={outcome} result={result} />}
-        <Chip label="Share" icon="export-variant" onPress={shareResult} />
+        <Chip
+          label="Share"
+          icon="export-variant"
+          onPress={() => {
+            void shareResult();
+          }}
+        />
       </View>
       {hasBadges && (
         <View style={styles.badges}>
