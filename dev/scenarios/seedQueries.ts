@@ -49,7 +49,13 @@ async function saveAndRun(
 ) {
   const query = createSavedQuery(runtime, connectionId, { name, sql, isFavorite });
   const run = await runChartQuery(runtime, connectionId, sql);
-  recordLastRun(runtime, query.id, { ...run, status: 'succeeded', isWrite: false, totalRowCount: null });
+  recordLastRun(runtime, query.id, {
+    ...run,
+    status: 'succeeded',
+    isWrite: false,
+    isRolledBack: false,
+    totalRowCount: null,
+  });
   return { query, run };
 }
 
