@@ -44,6 +44,9 @@ export async function selectListing(client: Client, options: ListingOptions): Pr
   const { bucket, prefix, isCaseIgnored, sortBy, limit, offset } = options;
   const fold = (expression: string) => (isCaseIgnored ? `lower(${expression})` : expression);
   const timeOrder = sortBy.column === 'name' ? '' : `${sortBy.column} ${sortBy.order} nulls first,`;
+  const folderName = 'left(name, length($2) + slash_position)';
+  // Only when sorted by name does v1 merge the folders whose names differ in case.
+  const folderIdentity = sortBy.column === 'name' ? fold(folderName) : folderName;
   const { rows } = await client.query(
     `with matches as not materialized (
        select *, strpos(substr(name, length($2) + 1), '/') as slash_position
@@ -53,7 +56,7 @@ export async function selectListing(client: Client, options: ListingOptions): Pr
        select name, id, created_at, updated_at, updated_at as last_accessed_at, metadata
        from matches where slash_position = 0
        union all
-       select distinct left(name, length($2) + slash_position), null::uuid, null::timestamptz, null::timestamptz,
+       select distinct on (${folderIdentity}) ${folderName}, null::uuid, null::timestamptz, null::timestamptz,
          null::timestamptz, null::jsonb
        from matches where slash_position > 0
      ) entries
