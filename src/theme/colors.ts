@@ -69,7 +69,17 @@ export function applyOpacity(color: string, opacity: number): string {
   return color + alpha.toString(16).padStart(2, '0');
 }
 
-/** Returns the translucent colour that badges, banners and icon boxes put behind `color`. */
+/** Returns the translucent colour behind an icon of `color`. */
 export function getTint(color: string): string {
   return applyOpacity(color, TINT_OPACITY);
+}
+
+/** Returns the tint behind text of `color`. A light one is opaque: over the grey background, red text falls below 4.5. */
+export function getTextTint(color: string, isDark: boolean): string {
+  if (isDark) {
+    return getTint(color);
+  }
+  return color.replace(/\w\w/g, channel =>
+    Math.round(parseInt(channel, 16) * TINT_OPACITY + 255 * (1 - TINT_OPACITY)).toString(16),
+  );
 }

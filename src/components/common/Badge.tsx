@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { getTint, type Tone } from '../../theme/colors';
+import { getTextTint, type Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -12,9 +12,12 @@ interface BadgeProps extends ViewProps {
 }
 
 export function Badge({ label, tone = 'accent', icon, style, ...viewProps }: BadgeProps) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: getTint(colors[tone]) }, style]} {...viewProps}>
+    <View
+      style={[styles.badge, { backgroundColor: getTextTint(colors[tone], isDark) }, style]}
+      {...viewProps}
+    >
       {icon && <Icon name={icon} size={12} color={tone} />}
       <AppText variant="captionMedium" color={tone} numberOfLines={1} style={styles.label}>
         {label}

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { getTint, type Tone } from '../../theme/colors';
+import { getTextTint, type Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -24,9 +24,9 @@ export function Banner({
   action,
   style,
 }: BannerProps) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
-    <View style={[styles.banner, { backgroundColor: getTint(colors[tone]) }, style]}>
+    <View style={[styles.banner, { backgroundColor: getTextTint(colors[tone], isDark) }, style]}>
       <Icon name={icon} size={18} color={tone} />
       <View accessible role="alert" aria-live="polite" style={styles.texts}>
         <AppText variant="label" color={tone}>

@@ -1,4 +1,4 @@
-import { brandColors, darkColors, getTint, lightColors } from '../../../src/theme/colors';
+import { brandColors, darkColors, getTextTint, lightColors } from '../../../src/theme/colors';
 import { typography } from '../../../src/theme/tokens';
 
 const MIN_TEXT_CONTRAST = 4.5;
@@ -10,7 +10,7 @@ function parseChannels(color: string): number[] {
 
 function blend(translucentColor: string, background: string): number[] {
   const channels = parseChannels(translucentColor);
-  const alpha = channels[3]!;
+  const alpha = channels[3] ?? 1;
   return parseChannels(background).map((channel, index) => channels[index]! * alpha + channel * (1 - alpha));
 }
 
@@ -34,7 +34,7 @@ test('black on white measures 21', () => {
 describe.each([
   ['dark', darkColors],
   ['light', lightColors],
-])('the %s theme', (_name, colors) => {
+])('the %s theme', (name, colors) => {
   test.each(['background', 'surface', 'raisedSurface'] as const)('keeps all text legible on %s', ground => {
     const illegibleRoles = (['text', ...TONES] as const).filter(
       role => getContrast(colors[role], parseChannels(colors[ground])) < MIN_TEXT_CONTRAST,
@@ -45,7 +45,9 @@ describe.each([
 
   test.each(['background', 'surface'] as const)('keeps each tone legible on its tint over %s', ground => {
     const illegibleTones = TONES.filter(
-      tone => getContrast(colors[tone], blend(getTint(colors[tone]), colors[ground])) < MIN_TEXT_CONTRAST,
+      tone =>
+        getContrast(colors[tone], blend(getTextTint(colors[tone], name === 'dark'), colors[ground])) <
+        MIN_TEXT_CONTRAST,
     );
 
     expect(illegibleTones).toEqual([]);
