@@ -13,6 +13,11 @@ const HERMESC_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/** Metro writes one section for each module. */
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function runCommand(executablePath: string, commandArguments: string[]): void {
   execFileSync(executablePath, commandArguments, {
     cwd: PROJECT_DIRECTORY,
@@ -40,8 +45,9 @@ function compileBundle(bundlePath: string, bytecodePath: string): void {
 
 /** Returns the project-relative path of every module in the bundle, as its source map lists them. */
 function listModulePaths(bundlePath: string): string[] {
-  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  return sourceMap.sources
+  const sourceMap: IndexSourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  return sourceMap.sections
+    .flatMap(section => section.map.sources)
     .filter(source => path.isAbsolute(source))
     .map(source => path.relative(PROJECT_DIRECTORY, source).replaceAll(path.sep, '/'));
 }
