@@ -123,7 +123,7 @@ describe('times', () => {
 
       const { series } = await chartValues("(date '2026-03-01', 1)");
 
-      expect(formatX(series.points[0]!, series)).toBe('1 Mar');
+      expect(formatX(series.points[0]!, series, Date.UTC(2026, 5, 1))).toBe('1 Mar');
     },
   );
 
