@@ -23,6 +23,10 @@ async function stopApps(): Promise<void> {
   }
 }
 
+// The app talks to a real server on real timers, so its updates arrive outside act() by design.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 afterEach(stopApps);
 
 /** Starts a new app process on `services`, as after a restart. */
