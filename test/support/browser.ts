@@ -14,6 +14,7 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
+  shopCustomerCount: number;
   standIn: StandIn;
   /** Shared by the tests of a worker. A test that changes data creates a project of its own. */
   shop: TestProject;
@@ -31,8 +32,11 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
+  shopCustomerCount: [60, { scope: 'worker', option: true }],
+
   shop: [
-    async ({ standIn }, provide) => provide(await standIn.createShopProject()),
+    async ({ standIn, shopCustomerCount }, provide) =>
+      provide(await standIn.createShopProject({ customerCount: shopCustomerCount })),
     { scope: 'worker', timeout: 120_000 },
   ],
 

@@ -9,6 +9,7 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const SETTLE_DELAY_MS = 500;
 
 export const test = browserTest.extend({
+  shopCustomerCount: 2400,
   page: async ({ page }, provide) => {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
