@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { getPollIntervalMs, refreshIfNotLoaded, startPolling } from '../domain/dashboard/polling';
 import { getRefreshStatus, refreshDashboard, refreshPresetCards } from '../domain/dashboard/refreshDashboard';
 import { hasFailureKind } from '../networking/errors';
+import { useConnectionProblem } from './useConnectionProblem';
 import { useIsForeground } from './useIsForeground';
 import { useIsOnline } from './useIsOnline';
 import { usePreference } from './usePreferences';
@@ -16,6 +17,7 @@ export function useDashboardPolling(connectionId: string) {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
+  const hasConnectionProblem = useConnectionProblem() !== null;
   const [isAutoRefreshEnabled] = usePreference('isAutoRefreshEnabled');
   const status = useRecord(runtime.stores.connections, connectionId)?.status;
   const { isRefreshing, failureCount, error } = useStore(runtime.refreshStatuses, () =>
@@ -34,6 +36,13 @@ export function useDashboardPolling(connectionId: string) {
       ? startPolling(runtime, connectionId)
       : refreshIfNotLoaded(runtime, connectionId);
   }, [runtime, connectionId, canRefresh, isAutoRefreshEnabled]);
+
+  // Without polling, nothing else repeats a refresh that a pause, an outage or a rate limit prevented.
+  useEffect(() => {
+    if (canRefresh && !isAutoRefreshEnabled && !hasConnectionProblem) {
+      refreshIfNotLoaded(runtime, connectionId);
+    }
+  }, [runtime, connectionId, canRefresh, isAutoRefreshEnabled, hasConnectionProblem]);
 
   /** Resolves when the preset cards are current; slower charts update when they finish. */
   const refresh = useCallback(async () => {

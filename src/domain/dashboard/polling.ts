@@ -42,7 +42,7 @@ export function startPolling(runtime: Runtime, connectionId: string): () => void
   };
 }
 
-/** With auto-refresh off, loads the dashboard unless a refresh has succeeded since the app started. */
+/** With auto-refresh off, loads the dashboard unless this process's last refresh succeeded. */
 export function refreshIfNotLoaded(runtime: Runtime, connectionId: string): void {
   const status = runtime.refreshStatuses.getState()[connectionId];
   if (status?.error !== null) {

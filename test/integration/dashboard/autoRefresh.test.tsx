@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getRefreshStatus } from '../../../src/domain/dashboard/refreshDashboard';
+import { updatePreferences } from '../../../src/domain/preferences';
 import { SECOND_MS } from '../../../src/utils/duration';
 import { launchApp, renderApp } from '../../support/renderApp';
 import { setUpStandIn } from '../../support/setUpStandIn';
 import type { TestProject } from '../../support/standIn';
 import { setAppState } from '../../support/systemEvents';
-import { countMetricsRequests, waitUntil } from './dashboardSupport';
+import { countMetricsRequests, METRICS_SQL_MARKER, waitUntil } from './dashboardSupport';
 
 const LIVE_SWITCH = { name: /^Live updates/ };
 const standIn = setUpStandIn();
@@ -83,4 +84,22 @@ test('auto-refresh stays off after a restart', async () => {
   await launchApp(services);
 
   expect(await screen.findByRole('switch', LIVE_SWITCH)).not.toBeChecked();
+});
+
+test('with auto-refresh off, Home loads once the connection recovers', async () => {
+  await renderApp({
+    standIn,
+    project,
+    async prepare({ runtime }) {
+      updatePreferences(runtime, { isAutoRefreshEnabled: false });
+      await standIn.addFault({
+        kind: 'rateLimited',
+        retryAfterSeconds: 1,
+        bodyIncludes: METRICS_SQL_MARKER,
+        count: 1,
+      });
+    },
+  });
+
+  expect(await screen.findByText('Database size')).toBeOnTheScreen();
 });
