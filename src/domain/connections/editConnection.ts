@@ -38,5 +38,7 @@ export async function updateToken(runtime: Runtime, connection: Connection, toke
       ? { status: toConnectionStatus(project.status), projectName: project.name, region: project.region }
       : { status: 'ok' },
   );
+  // Invalidation alone would join an aborted first load, and its screen would show the cancellation.
+  await runtime.queryClient.cancelQueries({ queryKey: [connection.id] });
   void runtime.queryClient.invalidateQueries({ queryKey: [connection.id] });
 }

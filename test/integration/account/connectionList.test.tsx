@@ -1,7 +1,8 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { connectProject } from '../../../dev/scenarios/connectProject';
 import { TEST_TOKENS } from '../../../dev/standIn/tokens';
 import { activateConnection, listConnections } from '../../../src/domain/connections/connections';
+import { updateToken } from '../../../src/domain/connections/editConnection';
 import { createSavedQuery } from '../../../src/domain/queries/savedQueries';
 import { pressControl } from '../../support/pressControl';
 import { renderApp } from '../../support/renderApp';
@@ -133,4 +134,14 @@ describe('a rejected token', () => {
     expect(await screen.findByText('Token rejected')).toBeOnTheScreen();
     expect(await services.secretStore.getSecret(connection.tokenKey)).toBe(TEST_TOKENS.revoked);
   });
+});
+
+test('a screen that was loading when the token was replaced loads with the new one', async () => {
+  await standIn.addFault({ kind: 'hold', bodyIncludes: 'relationCount', count: 1 });
+  const { runtime, connection } = await renderApp({ standIn, project: shop, path: 'tables' });
+  await waitFor(() => expect(standIn.getSqlRequests()).toHaveLength(1));
+
+  await act(() => updateToken(runtime, connection, TEST_TOKENS.readOnlyDatabase));
+
+  expect(await screen.findByText('public')).toBeOnTheScreen();
 });
