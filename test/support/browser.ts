@@ -22,8 +22,6 @@ interface WorkerFixtures {
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   standIn: [
-    // Playwright requires the first parameter to be a destructuring pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const standIn = await startStandIn();
       await provide(standIn);
