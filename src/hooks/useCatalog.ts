@@ -7,7 +7,7 @@ import {
   isSameRelation,
 } from '../domain/tables/catalog';
 import { getRelationRecordId } from '../domain/tables/tableViews';
-import { getFailure } from '../networking/errors';
+import { getSqlError } from '../networking/errors';
 import type { RelationDetails, RelationName } from '../types/catalog';
 import { HOUR_MS, MINUTE_MS } from '../utils/duration';
 import { useActiveConnection } from './useConnections';
@@ -76,8 +76,8 @@ export function useSchemaChangeRecovery({ schema, name }: RelationName, error: u
   const { queryClient } = useRuntime();
   const connectionId = useActiveConnection().id;
   useEffect(() => {
-    const failure = getFailure(error);
-    if (failure?.kind === 'sql' && SCHEMA_CHANGE_CODES.includes(failure.sqlError.code)) {
+    const sqlError = getSqlError(error);
+    if (sqlError && SCHEMA_CHANGE_CODES.includes(sqlError.code)) {
       void queryClient.invalidateQueries({
         queryKey: [connectionId, ...getRelationDetailsQueryKey({ schema, name })],
       });

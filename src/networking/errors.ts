@@ -36,6 +36,12 @@ export function getFailure(error: unknown): PlatformFailure | null {
   return error instanceof PlatformError ? error.failure : null;
 }
 
+/** Returns null unless PostgreSQL rejected the statement. */
+export function getSqlError(error: unknown): SqlError | null {
+  const failure = getFailure(error);
+  return failure?.kind === 'sql' ? failure.sqlError : null;
+}
+
 export function hasFailureKind(error: unknown, ...kinds: PlatformFailure['kind'][]): boolean {
   return error instanceof PlatformError && kinds.includes(error.failure.kind);
 }

@@ -55,3 +55,5 @@ export interface Chart {
   notes: string[];
   isTruncated: boolean;
 }
+
+export type ChartReference = Pick<Chart, 'connectionId' | 'id'>;

@@ -1,5 +1,5 @@
-const COMPACT_SUFFIXES = ['', 'K', 'M', 'B', 'T'];
-const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB', 'PB'];
+export const COMPACT_SUFFIXES = ['', 'K', 'M', 'B', 'T'];
+export const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB', 'PB'];
 const DEFAULT_DIGIT_COUNT = 3;
 
 interface ScaledValue {

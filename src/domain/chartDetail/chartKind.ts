@@ -1,7 +1,5 @@
-import type { Chart } from '../../types/chart';
+import type { Chart, ChartReference } from '../../types/chart';
 import type { Runtime } from '../runtime';
-
-type ChartReference = Pick<Chart, 'connectionId' | 'id'>;
 
 function getPreferenceId({ connectionId, id }: ChartReference): string {
   return `${connectionId}.${id}`;

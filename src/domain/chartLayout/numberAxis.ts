@@ -1,4 +1,5 @@
 import type { ValueFormat } from '../../types/chart';
+import { BYTE_UNITS, COMPACT_SUFFIXES } from '../../utils/formatNumber';
 import { formatValue } from '../charts/formatValue';
 
 export interface Tick {
@@ -18,11 +19,8 @@ interface AxisUnit {
 
 const MAX_INTERVAL_COUNT = 4;
 const STEP_MULTIPLIERS = [1, 2, 5, 10, 20, 50];
-const BYTE_UNITS = [' B', ' KB', ' MB', ' GB', ' TB'].map((suffix, power) => ({
-  size: 1024 ** power,
-  suffix,
-}));
-const COUNT_UNITS = ['', 'K', 'M', 'B', 'T'].map((suffix, power) => ({ size: 1000 ** power, suffix }));
+const BYTE_AXIS_UNITS = BYTE_UNITS.map((unit, power) => ({ size: 1024 ** power, suffix: ` ${unit}` }));
+const COUNT_AXIS_UNITS = COMPACT_SUFFIXES.map((suffix, power) => ({ size: 1000 ** power, suffix }));
 /** Below this, counts are written in full, which also keeps years readable. */
 const MIN_ABBREVIATED_COUNT = 10_000;
 /** From this magnitude, labels use an exponent and three significant digits. */
@@ -43,7 +41,7 @@ function chooseUnit(extent: Extent, format: ValueFormat): AxisUnit {
   if (format.kind === 'percent' || (format.kind === 'number' && !isAbbreviated)) {
     return { size: 1, suffix: format.kind === 'percent' ? '%' : '' };
   }
-  const units = format.kind === 'bytes' ? BYTE_UNITS : COUNT_UNITS;
+  const units = format.kind === 'bytes' ? BYTE_AXIS_UNITS : COUNT_AXIS_UNITS;
   const span = extent.max - extent.min || magnitude;
   return units.filter(({ size }) => size <= magnitude && span / size >= 0.02).at(-1) ?? units[0]!;
 }

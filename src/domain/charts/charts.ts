@@ -1,3 +1,4 @@
+import { subscribeToStores } from '../../store/stores';
 import type { Chart } from '../../types/chart';
 import { getConnection } from '../connections/connections';
 import { getMetricChart, listMetricCharts } from '../metrics/metricCharts';
@@ -29,4 +30,10 @@ export function getChartInputs({ stores, sampleStore }: Runtime): unknown[] {
   const { connections, metricSnapshots, apiUsages, savedQueries, queryCharts, chartResults } = stores;
   const inputStores = [connections, metricSnapshots, apiUsages, savedQueries, queryCharts, chartResults];
   return [sampleStore.getRevision(), ...inputStores.map(store => store.state.getState())];
+}
+
+/** Calls `listener` after a change to any record or sample. Returns the function that removes it. */
+export function subscribeToStoredData({ stores, sampleStore }: Runtime, listener: () => void): () => void {
+  const unsubscribers = [subscribeToStores(stores, listener), sampleStore.subscribe(listener)];
+  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
 }

@@ -32,7 +32,7 @@ function findExtremeIndexes(ys: number[], firstIndex: number, lastIndex: number)
  * unchanged input point. `xs` is ascending. Buckets are aligned to multiples of `bucketWidth`, so that a new
  * sample does not change which older ones are drawn.
  */
-export function downsample(
+export function downsampleSeries(
   xs: number[],
   ys: number[],
   { bucketWidth, maxGap }: DownsampleOptions,

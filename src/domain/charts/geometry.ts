@@ -1,6 +1,6 @@
 import type { Chart, SeriesPoint } from '../../types/chart';
 import type { WidgetChart } from '../../types/widgetDocument';
-import { downsample } from './downsample';
+import { downsampleSeries } from './downsample';
 import { isDrawnPoint, splitIntoSegments, type DrawnPoint } from './points';
 
 /** Coordinates from 0 to 1, with y upwards. Cards and widgets scale the same geometry to their own size. */
@@ -60,7 +60,7 @@ function getDrawnSegments(points: SeriesPoint[]): DrawnPoint[][] {
   }
   const options = { bucketWidth: xSpan / (MAX_POINT_COUNT / 2), maxGap: Infinity };
   return segments.map(segment =>
-    downsample(
+    downsampleSeries(
       segment.map(point => point.x),
       segment.map(point => point.y),
       options,

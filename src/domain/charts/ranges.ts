@@ -1,7 +1,7 @@
 import type { SampleStore } from '../../store/sampleStore';
-import type { Chart, ChartRange, Series } from '../../types/chart';
+import type { ChartRange, ChartReference, Series } from '../../types/chart';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/duration';
-import { downsample } from './downsample';
+import { downsampleSeries } from './downsample';
 import { computeAverage, computeStatistics, type Statistics } from './statistics';
 
 const SPARKLINE_SAMPLE_COUNT = 24;
@@ -27,8 +27,6 @@ export interface RangeSeries {
   endMs: number;
 }
 
-type ChartReference = Pick<Chart, 'connectionId' | 'id'>;
-
 export function loadRangeSeries(
   sampleStore: SampleStore,
   chart: ChartReference,
@@ -37,7 +35,7 @@ export function loadRangeSeries(
 ): RangeSeries {
   const { durationMs, maxGapMs } = CHART_RANGES[range];
   const { timestamps, values } = sampleStore.readSamples(chart.connectionId, chart.id, durationMs, nowMs);
-  const points = downsample(timestamps, values, {
+  const points = downsampleSeries(timestamps, values, {
     bucketWidth: durationMs / RANGE_BUCKET_COUNT,
     maxGap: maxGapMs,
   });

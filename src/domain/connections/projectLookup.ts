@@ -1,13 +1,8 @@
-import { getFailure, hasFailureKind, PlatformError } from '../../networking/errors';
+import { getFailure, hasFailureKind } from '../../networking/errors';
 import type { ProjectAccess } from '../../networking/managementApi';
 import type { Project } from '../../networking/managementSchemas';
 import type { Runtime } from '../runtime';
-
-function assertOnline({ session }: Runtime): void {
-  if (!session.getState().isOnline) {
-    throw new PlatformError({ kind: 'offline' });
-  }
-}
+import { assertOnline } from './tokenRequests';
 
 /** Resolves with the token's projects by name, or with null if the token may not list them. */
 export async function listAccountProjects(runtime: Runtime, token: string): Promise<Project[] | null> {

@@ -14,6 +14,12 @@ export async function readSecret({ services }: Runtime, key: string): Promise<st
   }
 }
 
+export function assertOnline({ session }: Runtime): void {
+  if (!session.getState().isOnline) {
+    throw new PlatformError({ kind: 'offline' });
+  }
+}
+
 /** Calls `send` unless the phone is offline. Switching or deleting the connection aborts its signal. */
 export async function sendConnectionRequest<Result>(
   runtime: Runtime,
@@ -25,9 +31,7 @@ export async function sendConnectionRequest<Result>(
   if (!connection) {
     throw new PlatformError({ kind: 'cancelled' });
   }
-  if (!runtime.session.getState().isOnline) {
-    throw new PlatformError({ kind: 'offline' });
-  }
+  assertOnline(runtime);
   return runtime.requestTracker.trackRequest(connectionId, callerSignal, signal => send(connection, signal));
 }
 

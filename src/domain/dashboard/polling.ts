@@ -15,7 +15,7 @@ export function getPollIntervalMs(failureCount: number): number {
 export function startPolling(runtime: Runtime, connectionId: string): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function poll(): void {
+  function startRefresh(): void {
     void refreshDashboard(runtime, connectionId, { trigger: 'automatic' });
   }
 
@@ -24,7 +24,7 @@ export function startPolling(runtime: Runtime, connectionId: string): () => void
     const { isRefreshing, failureCount } = getRefreshStatus(runtime, connectionId);
     if (!isRefreshing) {
       const rateLimitMs = (getRateLimitedUntil(runtime, connectionId) ?? 0) - Date.now();
-      timer = setTimeout(poll, Math.max(getPollIntervalMs(failureCount), rateLimitMs));
+      timer = setTimeout(startRefresh, Math.max(getPollIntervalMs(failureCount), rateLimitMs));
     }
   }
 
@@ -34,7 +34,7 @@ export function startPolling(runtime: Runtime, connectionId: string): () => void
       scheduleNextPoll();
     }
   });
-  poll();
+  startRefresh();
 
   return () => {
     unsubscribe();

@@ -2,14 +2,8 @@ import { hasFailureKind } from '../../networking/errors';
 import type { RefreshStatus } from '../../store/refreshStatusStore';
 import { refreshApiUsage } from '../metrics/refreshApiUsage';
 import { refreshMetrics } from '../metrics/refreshMetrics';
-import { refreshQueryCharts } from '../queryCharts/refreshQueryCharts';
+import { refreshQueryCharts, type RefreshOptions } from '../queryCharts/refreshQueryCharts';
 import type { Runtime } from '../runtime';
-
-export interface RefreshOptions {
-  /** An automatic refresh skips query charts that are slow or were refreshed moments ago. */
-  trigger: 'manual' | 'automatic';
-  signal?: AbortSignal;
-}
 
 const INITIAL_STATUS: RefreshStatus = { isRefreshing: false, failureCount: 0, error: null };
 

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
-import { getFailure } from '../../networking/errors';
-import { parseResponse } from '../../networking/http';
+import { getSqlError } from '../../networking/errors';
 import { buildDiskReadsStatement } from '../../sql/insights/diskReads';
 import { buildRelationSizesStatement } from '../../sql/insights/relationSizes';
-import { runReadOnlySql } from '../connections/projectRequests';
+import { readRows } from '../connections/readRows';
 import type { Runtime } from '../runtime';
 import { sqlNumberSchema } from './sqlNumber';
 
@@ -24,25 +23,22 @@ const diskReadsSchema = relationSchema.extend({
 export type RelationSize = z.infer<typeof relationSizeSchema>;
 export type DiskReads = z.infer<typeof diskReadsSchema>;
 
-export async function fetchRelationSizes(
+export function fetchRelationSizes(
   runtime: Runtime,
   connectionId: string,
   signal?: AbortSignal,
 ): Promise<RelationSize[]> {
-  const rows = await runReadOnlySql(runtime, connectionId, buildRelationSizesStatement(), signal);
-  return parseResponse(z.array(relationSizeSchema), rows);
+  return readRows(runtime, connectionId, buildRelationSizesStatement(), z.array(relationSizeSchema), signal);
 }
 
-export async function fetchDiskReads(
+export function fetchDiskReads(
   runtime: Runtime,
   connectionId: string,
   signal?: AbortSignal,
 ): Promise<DiskReads[]> {
-  const rows = await runReadOnlySql(runtime, connectionId, buildDiskReadsStatement(), signal);
-  return parseResponse(z.array(diskReadsSchema), rows);
+  return readRows(runtime, connectionId, buildDiskReadsStatement(), z.array(diskReadsSchema), signal);
 }
 
 export function isLockTimeout(error: unknown): boolean {
-  const failure = getFailure(error);
-  return failure?.kind === 'sql' && failure.sqlError.code === LOCK_NOT_AVAILABLE;
+  return getSqlError(error)?.code === LOCK_NOT_AVAILABLE;
 }

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { describeError } from '../../networking/describeError';
-import { getFailure } from '../../networking/errors';
+import { getSqlError, hasFailureKind } from '../../networking/errors';
 import { parseResponse } from '../../networking/http';
 import { buildSessionsStatement } from '../../sql/insights/sessions';
 import { buildCancelQueryStatement, buildTerminateSessionStatement } from '../../sql/insights/sessionSignals';
 import type { Session } from '../../types/insights';
-import { runReadOnlySql, runSql } from '../connections/projectRequests';
+import { runSql } from '../connections/projectRequests';
+import { readRows } from '../connections/readRows';
 import type { Runtime } from '../runtime';
 import { rankSessions, type RankedSession } from './lockChains';
 
@@ -49,8 +50,14 @@ export async function fetchSessions(
   connectionId: string,
   signal?: AbortSignal,
 ): Promise<{ stateCounts: StateCounts; sessions: RankedSession[] }> {
-  const rows = await runReadOnlySql(runtime, connectionId, buildSessionsStatement(), signal);
-  const [{ stateCounts, sessions }] = parseResponse(activityRowsSchema, rows);
+  const statement = buildSessionsStatement();
+  const [{ stateCounts, sessions }] = await readRows(
+    runtime,
+    connectionId,
+    statement,
+    activityRowsSchema,
+    signal,
+  );
   return { stateCounts, sessions: rankSessions(sessions) };
 }
 
@@ -73,14 +80,14 @@ export async function signalSession(
 
 /** Returns user text for an error from `signalSession`. */
 export function describeSignalError(error: unknown): string {
-  const failure = getFailure(error);
-  if (failure?.kind === 'sql' && failure.sqlError.code === INSUFFICIENT_PRIVILEGE) {
+  const sqlError = getSqlError(error);
+  if (sqlError?.code === INSUFFICIENT_PRIVILEGE) {
     // PostgreSQL uses one SQLSTATE for both refusals.
-    return /superuser/i.test(`${failure.sqlError.message} ${failure.sqlError.detail}`)
+    return /superuser/i.test(`${sqlError.message} ${sqlError.detail}`)
       ? 'This session belongs to a superuser, which on Supabase is the platform itself. Your role may not stop it.'
       : 'This token’s database role may not stop other sessions. Use a token with “Database: Read-write”.';
   }
-  if (failure?.kind === 'timeout' || failure?.kind === 'unreachable' || failure?.kind === 'server') {
+  if (hasFailureKind(error, 'timeout', 'unreachable', 'server')) {
     return 'Supabase did not answer, so it may or may not have stopped. Refresh to check.';
   }
   return describeError(error);

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
-import { parseResponse } from '../../networking/http';
 import {
   buildExtensionSchemaStatement,
   buildStatementStatisticsStatement,
   STATEMENT_LIMIT,
 } from '../../sql/insights/statementStatistics';
-import { runReadOnlySql } from '../connections/projectRequests';
+import { readRows } from '../connections/readRows';
 import type { Runtime } from '../runtime';
 import { sqlNumberSchema } from './sqlNumber';
 
@@ -35,16 +34,13 @@ export async function fetchStatementStatistics(
   connectionId: string,
   signal?: AbortSignal,
 ): Promise<StatementStatistics[]> {
-  const extensionRows = await runReadOnlySql(runtime, connectionId, buildExtensionSchemaStatement(), signal);
-  const [extension] = parseResponse(extensionRowsSchema, extensionRows);
+  const schemaStatement = buildExtensionSchemaStatement();
+  const [extension] = await readRows(runtime, connectionId, schemaStatement, extensionRowsSchema, signal);
   if (!extension) {
     return [];
   }
   const statement = buildStatementStatisticsStatement(extension.schema);
-  return parseResponse(
-    z.array(statementSchema),
-    await runReadOnlySql(runtime, connectionId, statement, signal),
-  );
+  return readRows(runtime, connectionId, statement, z.array(statementSchema), signal);
 }
 
 export function selectTopStatements(

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { PlatformError } from '../../networking/errors';
-import { parseResponse } from '../../networking/http';
 import { buildPresetMetricsStatement } from '../../sql/presetMetrics';
 import { metricSnapshotSchema, type MetricSnapshot } from '../../store/records/metricSnapshots';
 import { getConnection } from '../connections/connections';
-import { runReadOnlySql } from '../connections/projectRequests';
+import { readRows } from '../connections/readRows';
 import type { Runtime } from '../runtime';
 import { PLATFORM_SCHEMAS, SYSTEM_SCHEMA_PREFIX_PATTERN } from '../tables/schemas';
 import { createMetricSamples } from './metricValues';
@@ -22,8 +21,7 @@ export async function refreshMetrics(
   signal?: AbortSignal,
 ): Promise<void> {
   const statement = buildPresetMetricsStatement(SYSTEM_SCHEMA_PATTERN);
-  const rows = await runReadOnlySql(runtime, connectionId, statement, signal);
-  const [metrics] = parseResponse(z.tuple([metricsRowSchema]), rows);
+  const [metrics] = await readRows(runtime, connectionId, statement, z.tuple([metricsRowSchema]), signal);
   if (!getConnection(runtime, connectionId)) {
     throw new PlatformError({ kind: 'cancelled' });
   }

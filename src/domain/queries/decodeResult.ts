@@ -3,7 +3,8 @@ import { parseResponse } from '../../networking/http';
 import type { WrappedSql } from '../../sql/userSql/insertions';
 import { getMaxCellLength, MAX_RESULT_COLUMNS, MAX_RESULT_ROWS } from '../../sql/userSql/resultEncoding';
 import { NO_ROWS_COLUMN } from '../../sql/userSql/writeWrapper';
-import type { CellText, GridCell, QueryResult } from '../../types/grid';
+import type { CellText, QueryResult } from '../../types/grid';
+import { createGridCell } from '../gridCells';
 
 export interface QueryOutput {
   /** Null for a statement that returns no rows, such as an UPDATE without RETURNING. */
@@ -22,15 +23,6 @@ const encodedResponseSchema = z.tuple([
 ]);
 const rawResponseSchema = z.array(z.record(z.string(), z.unknown()));
 
-/** `maxLength` counts code points, as PostgreSQL does. */
-function createCell(text: CellText, maxLength: number): GridCell {
-  if (text === null || text.length <= maxLength) {
-    return { text, isTruncated: false };
-  }
-  const characters = Array.from(text);
-  return { text: characters.slice(0, maxLength).join(''), isTruncated: characters.length > maxLength };
-}
-
 function createResult(names: string[], typeNames: string[], rows: CellText[][]): QueryResult {
   const maxLength = getMaxCellLength(rows.length);
   return {
@@ -39,7 +31,7 @@ function createResult(names: string[], typeNames: string[], rows: CellText[][]):
       .map((name, index) => ({ name, typeName: typeNames[index] ?? 'text' })),
     rows: rows
       .slice(0, MAX_RESULT_ROWS)
-      .map(row => row.slice(0, MAX_RESULT_COLUMNS).map(text => createCell(text, maxLength))),
+      .map(row => row.slice(0, MAX_RESULT_COLUMNS).map(text => createGridCell(text, maxLength))),
     hasMoreRows: rows.length > MAX_RESULT_ROWS,
     hasMoreColumns: names.length > MAX_RESULT_COLUMNS,
   };

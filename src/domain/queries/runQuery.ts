@@ -1,4 +1,4 @@
-import { getFailure, hasFailureKind, PlatformError } from '../../networking/errors';
+import { getSqlError, hasFailureKind, PlatformError } from '../../networking/errors';
 import { classifySql, type ConfirmationReason } from '../../sql/userSql/classification';
 import type { WrappedSql } from '../../sql/userSql/insertions';
 import { wrapRead } from '../../sql/userSql/readWrapper';
@@ -64,8 +64,8 @@ async function sendUserSql(
   try {
     return decodeOutput(wrapped, await runSql(runtime, connectionId, { query: wrapped.query }, signal));
   } catch (error) {
-    const failure = getFailure(error);
-    throw failure?.kind === 'sql' ? createDatabaseError(sql, wrapped, failure.sqlError) : error;
+    const sqlError = getSqlError(error);
+    throw sqlError ? createDatabaseError(sql, wrapped, sqlError) : error;
   }
 }
 

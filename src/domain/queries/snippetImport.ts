@@ -43,13 +43,13 @@ type PacedSender = <Result>(send: (access: ProjectAccess) => Promise<Result>) =>
 /** Also resolves when `signal` aborts; the next request then rejects. */
 function waitUntil(resumeAt: number, signal: AbortSignal): Promise<void> {
   return new Promise(resolve => {
-    const timer = setTimeout(finish, signal.aborted ? 0 : resumeAt - Date.now());
-    function finish() {
+    const timer = setTimeout(endWait, signal.aborted ? 0 : resumeAt - Date.now());
+    function endWait() {
       clearTimeout(timer);
-      signal.removeEventListener('abort', finish);
+      signal.removeEventListener('abort', endWait);
       resolve();
     }
-    signal.addEventListener('abort', finish);
+    signal.addEventListener('abort', endWait);
   });
 }
 

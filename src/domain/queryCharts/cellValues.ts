@@ -1,4 +1,5 @@
 import type { CellText } from '../../types/grid';
+import { MINUTE_MS } from '../../utils/duration';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 /** How `money` prints under the platform's lc_monetary. */
@@ -54,5 +55,5 @@ export function convertToLocalInstant(wallClock: number): number {
 
 /** Returns what the phone's clock shows at `instant`, encoded as if it were UTC. */
 export function convertToLocalWallClock(instant: number): number {
-  return instant - new Date(instant).getTimezoneOffset() * 60_000;
+  return instant - new Date(instant).getTimezoneOffset() * MINUTE_MS;
 }

@@ -3,6 +3,8 @@ import type { Column, RelationDetails } from '../../types/catalog';
 import type { ChartPlan, Grouping, TimeWindow } from '../../types/chartPlan';
 import type { Filter } from '../../types/filter';
 import { fitQueryName } from '../queries/queryForm';
+import { isNumericColumn } from '../tables/filters';
+import { listSourceColumns } from '../tables/links';
 import type { ChartAxes } from './suggestSettings';
 
 /** Each leaves more than one bucket and, for a bounded window, fewer than the row cap. The first is the default. */
@@ -43,11 +45,9 @@ export function listTimeColumns({ columns }: RelationDetails): Column[] {
 
 /** Keys are left out: their sum means nothing. */
 export function listValueColumns({ columns, primaryKey, outgoingKeys }: RelationDetails): Column[] {
-  const foreignKeyNames = outgoingKeys.flatMap(key => key.columnPairs.map(pair => pair.sourceColumn));
+  const foreignKeyNames = outgoingKeys.flatMap(listSourceColumns);
   const keyNames = new Set([...primaryKey, ...foreignKeyNames]);
-  return columns.filter(
-    ({ name, category }) => ['integer', 'decimal'].includes(category) && !keyNames.has(name),
-  );
+  return columns.filter(column => isNumericColumn(column) && !keyNames.has(column.name));
 }
 
 export function listGroupings({ timeColumn, window }: Pick<ChartPlan, 'timeColumn' | 'window'>): Grouping[] {

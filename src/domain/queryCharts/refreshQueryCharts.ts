@@ -10,7 +10,8 @@ import { isRefreshDue, reserveRequest, type RefreshTrigger } from './refreshSche
 
 const MAX_CONCURRENT_REQUESTS = 3;
 
-interface RefreshOptions {
+export interface RefreshOptions {
+  /** An automatic refresh skips query charts that are slow or were refreshed moments ago. */
   trigger: RefreshTrigger;
   signal?: AbortSignal;
 }

@@ -13,8 +13,8 @@ import {
   type RelationSummary,
   type SchemaSummary,
 } from '../../types/catalog';
+import { readRows } from '../connections/readRows';
 import type { Runtime } from '../runtime';
-import { readRows } from './readRows';
 
 export function isSameRelation(first: RelationName, second: RelationName): boolean {
   return first.schema === second.schema && first.name === second.name;

@@ -10,9 +10,9 @@ import type { RelationDetails } from '../../types/catalog';
 import type { Filter } from '../../types/filter';
 import type { RowTotal, TablePage } from '../../types/tableView';
 import { SECOND_MS } from '../../utils/duration';
+import { readRows } from '../connections/readRows';
 import type { Runtime } from '../runtime';
 import type { IncomingLink } from './links';
-import { readRows } from './readRows';
 
 const SLOW_PAGE_MS = 5 * SECOND_MS;
 /** Bounds the work of one statement for a table that thousands of others reference. */

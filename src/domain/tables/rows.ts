@@ -9,23 +9,15 @@ import {
 import type { RelationDetails } from '../../types/catalog';
 import type { CellText, GridCell } from '../../types/grid';
 import type { RecordLocator, TablePage, TableView } from '../../types/tableView';
+import { readRows } from '../connections/readRows';
+import { createGridCell } from '../gridCells';
 import type { Runtime } from '../runtime';
-import { readRows } from './readRows';
 
 const cellsResponseSchema = z.tuple([z.object({ rows: z.array(z.array(z.string().nullable())) })]);
 
-function createCell(text: CellText, maxLength: number | null): GridCell {
-  if (text === null || maxLength === null || text.length <= maxLength) {
-    return { text, isTruncated: false };
-  }
-  // PostgreSQL counts code points, whereas text.length counts UTF-16 units.
-  const characters = Array.from(text);
-  return { text: characters.slice(0, maxLength).join(''), isTruncated: characters.length > maxLength };
-}
-
 function createRows(relation: RelationDetails, rows: CellText[][], maxLength: number): GridCell[][] {
   const limits = getCellLimits(relation, maxLength);
-  return rows.map(row => row.map((text, index) => createCell(text, limits[index] ?? null)));
+  return rows.map(row => row.map((text, index) => createGridCell(text, limits[index] ?? null)));
 }
 
 export async function fetchPage(

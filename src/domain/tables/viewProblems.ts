@@ -1,4 +1,4 @@
-import { getFailure } from '../../networking/errors';
+import { getSqlError } from '../../networking/errors';
 import type { RelationDetails } from '../../types/catalog';
 import type { Filter } from '../../types/filter';
 import type { TableView } from '../../types/tableView';
@@ -50,11 +50,11 @@ export function findRejectedViewProblem(
   view: TableView,
   error: unknown,
 ): ViewProblem | null {
-  const failure = getFailure(error);
-  if (failure?.kind !== 'sql') {
+  const sqlError = getSqlError(error);
+  if (!sqlError) {
     return null;
   }
-  const { code, message } = failure.sqlError;
+  const { code, message } = sqlError;
 
   const sortColumn = relation.columns.find(column => column.name === view.sortColumn);
   if (code === UNDEFINED_OPERATOR_CODE && message.includes('ordering operator') && sortColumn) {

@@ -1,6 +1,5 @@
 import { shallow } from 'zustand/shallow';
-import { subscribeToStores } from '../../store/stores';
-import { getChartInputs } from '../charts/charts';
+import { getChartInputs, subscribeToStoredData } from '../charts/charts';
 import type { Runtime } from '../runtime';
 import { publishWidgets } from './publishWidgets';
 
@@ -23,10 +22,6 @@ export function watchWidgets(runtime: Runtime): () => void {
 
   // The microtask lets an operation that writes several records finish first.
   const schedulePublish = () => Promise.resolve().then(publishIfChanged);
-  const unsubscribers = [
-    subscribeToStores(runtime.stores, schedulePublish),
-    runtime.sampleStore.subscribe(schedulePublish),
-  ];
   void schedulePublish();
-  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  return subscribeToStoredData(runtime, schedulePublish);
 }

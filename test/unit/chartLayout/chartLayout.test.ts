@@ -1,6 +1,6 @@
 import { createChartLayout } from '../../../src/domain/chartLayout/chartLayout';
 import { findScrubTarget, getTooltipPosition } from '../../../src/domain/chartLayout/scrub';
-import { downsample } from '../../../src/domain/charts/downsample';
+import { downsampleSeries } from '../../../src/domain/charts/downsample';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/utils/duration';
 
 const NOW_MS = new Date('2027-01-10T09:41').getTime();
@@ -76,7 +76,7 @@ test('samples in one slot become one bar with their peak', () => {
 test.each(['line', 'bar'])('one spike among 20,160 samples is read at its true value on a %s chart', kind => {
   const xs = Array.from({ length: 20_160 }, (_, index) => NOW_MS - 7 * DAY_MS + (index + 1) * 30 * SECOND_MS);
   const ys = xs.map((_, index) => (index === 12_345 ? 977 : 20 + (index % 5)));
-  const points = downsample(xs, ys, { bucketWidth: 70 * MINUTE_MS, maxGap: 6 * HOUR_MS });
+  const points = downsampleSeries(xs, ys, { bucketWidth: 70 * MINUTE_MS, maxGap: 6 * HOUR_MS });
   const layout = createLayout(kind, { xKind: 'time', points }, { min: NOW_MS - 7 * DAY_MS, max: NOW_MS });
   const spike = layout.scrubTargets.find(target => target.y < 20);
 

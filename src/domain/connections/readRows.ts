@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { parseResponse } from '../../networking/http';
 import type { SqlStatement } from '../../types/sql';
-import { runReadOnlySql } from '../connections/projectRequests';
 import type { Runtime } from '../runtime';
+import { runReadOnlySql } from './projectRequests';
 
 /** Runs `statement` on the read-only endpoint and validates the response's row objects with `responseSchema`. */
 export async function readRows<Result>(
