@@ -70,5 +70,3 @@ export function useTableBrowser(relation: RelationDetails, linkFilters?: Filter[
     viewProblem: droppedColumnProblem ?? findRejectedViewProblem(relation, view, error),
   };
 }
-
-export type TableBrowserState = ReturnType<typeof useTableBrowser>;

@@ -28,7 +28,7 @@ function describeMissingPermissions(permissions: string[]): string {
   return `This token needs the ${labels.join(' and ')} permission${labels.length > 1 ? 's' : ''}.`;
 }
 
-export function describeFailure(failure: PlatformFailure): string {
+function describeFailure(failure: PlatformFailure): string {
   switch (failure.kind) {
     case 'offline':
       return 'You are offline.';

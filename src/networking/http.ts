@@ -4,7 +4,7 @@ import { createLinkedAbortController } from '../utils/abort';
 import { SECOND_MS } from '../utils/duration';
 import { PlatformError, type PlatformFailure } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 const DEFAULT_RATE_LIMIT_WAIT_SECONDS = 60;
 
 export interface HttpRequest {

@@ -17,7 +17,7 @@ const MASK_CHARACTER = '·';
 const SNIPPET_PAGE_SIZE = 100;
 const rowsSchema = z.array(z.unknown());
 
-export interface AccountAccess {
+interface AccountAccess {
   token: string;
   signal?: AbortSignal;
   timeoutMs?: number;

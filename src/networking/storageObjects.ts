@@ -14,7 +14,7 @@ import {
 const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 const RANGE_NOT_SATISFIABLE = 416;
 
-export interface ObjectLocation {
+interface ObjectLocation {
   bucketId: string;
   key: string;
 }

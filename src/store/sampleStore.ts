@@ -19,7 +19,7 @@ export interface Sample {
 }
 
 /** Two arrays of equal length, ascending by timestamp. They parse several times faster than objects. */
-export interface SampleColumns {
+interface SampleColumns {
   timestamps: number[];
   values: number[];
 }

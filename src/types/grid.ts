@@ -16,7 +16,7 @@ export interface GridCell {
   isTruncated: boolean;
 }
 
-export interface QueryResultColumn {
+interface QueryResultColumn {
   name: string;
   /** As printed by pg_typeof, such as "timestamp with time zone". */
   typeName: string;

@@ -2,7 +2,7 @@ import type { SeriesColor } from './chart';
 
 export type WidgetSize = 'small' | 'medium';
 
-export interface WidgetPoint {
+interface WidgetPoint {
   /** 0 is the left edge of the chart and 1 the right edge. For a bar, its centre. */
   x: number;
   /** 0 is the bottom edge of the chart and 1 the top edge. */

@@ -10,7 +10,7 @@ export type TextPreview = { text: string; isPartial: boolean } & (
 /** A phone draws a very tall text view blank, so long lines are split into segments. */
 const SEGMENT_PATTERN = /.{1,1000}/gsu;
 
-export interface TextSegment {
+interface TextSegment {
   /** Null for a segment that continues a line. */
   lineNumber: number | null;
   text: string;

@@ -17,7 +17,7 @@ export interface PlotData {
   nowMs: number;
 }
 
-export interface ChartSize {
+interface ChartSize {
   width: number;
   plotHeight: number;
   /** The average width of an axis label's character at the user's text size. */

@@ -5,7 +5,7 @@ import { isDrawnPoint } from './points';
 
 export type ChangeTone = 'positive' | 'warning' | 'neutral';
 
-export interface Change {
+interface Change {
   amount: number;
   /** 'none' also when the amount rounds to 0. */
   direction: 'up' | 'down' | 'none';

@@ -6,7 +6,7 @@ import { formatCompactCount, formatDecimal, splitBytes } from '../../utils/forma
  * - card: cards and widgets, "8,412" but "2.04M"
  * - compact: axes and badges, "8.41K"
  */
-export type ValuePrecision = 'exact' | 'card' | 'compact';
+type ValuePrecision = 'exact' | 'card' | 'compact';
 
 export interface FormattedValue {
   /** The number with its sign and prefix, such as "−$1,204". */

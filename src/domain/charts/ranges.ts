@@ -17,7 +17,7 @@ export const CHART_RANGES: Record<ChartRange, { durationMs: number; maxGapMs: nu
     '7d': { durationMs: 7 * DAY_MS, maxGapMs: 6 * HOUR_MS, description: 'last 7 days' },
   };
 
-export interface RangeSeries {
+interface RangeSeries {
   /** Downsampled, with a null point in each gap. */
   series: Series;
   /** Of all samples in the range, not only the drawn ones. Null when there are none. */

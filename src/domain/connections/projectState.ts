@@ -8,7 +8,7 @@ import { sendWithToken } from './tokenRequests';
 /** Short, because the error of the failed request is shown only after this check. */
 const STATUS_TIMEOUT_MS = 8 * SECOND_MS;
 
-export type ProjectState = 'ok' | UnavailableState;
+type ProjectState = 'ok' | UnavailableState;
 
 async function fetchProjectState({ managementApi }: Runtime, access: ProjectAccess): Promise<ProjectState> {
   try {

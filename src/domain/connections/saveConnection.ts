@@ -5,7 +5,7 @@ import type { Runtime } from '../runtime';
 import { activateConnection } from './connections';
 import { toConnectionStatus } from './status';
 
-export interface NewConnection {
+interface NewConnection {
   label: string;
   project: Project;
   token: string;

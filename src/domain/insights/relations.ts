@@ -21,7 +21,7 @@ const diskReadsSchema = relationSchema.extend({
 });
 
 export type RelationSize = z.infer<typeof relationSizeSchema>;
-export type DiskReads = z.infer<typeof diskReadsSchema>;
+type DiskReads = z.infer<typeof diskReadsSchema>;
 
 export function fetchRelationSizes(
   runtime: Runtime,

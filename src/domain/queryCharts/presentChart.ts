@@ -9,7 +9,7 @@ import { convertToLocalInstant } from './cellValues';
 
 const EMPTY_SERIES: Series = { xKind: 'time', points: [] };
 
-export type ChartContent = Omit<Chart, 'id' | 'connectionId' | 'source' | 'updatedAt' | 'problem'>;
+type ChartContent = Omit<Chart, 'id' | 'connectionId' | 'source' | 'updatedAt' | 'problem'>;
 
 /** Wall-clock times are converted here, not when stored, so a date keeps its day when the phone changes zone. */
 function createSeries({ xKind, bucket, isWallClock, points }: ChartData, divisor: number): Series {

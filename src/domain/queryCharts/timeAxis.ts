@@ -4,7 +4,7 @@ import { convertToLocalWallClock, type TimeValue } from './cellValues';
 
 const WEEK_MS = 7 * DAY_MS;
 
-export interface TimeAxis {
+interface TimeAxis {
   bucket: TimeBucket | undefined;
   isWallClock: boolean;
   getX(time: TimeValue): number;

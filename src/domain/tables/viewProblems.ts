@@ -5,7 +5,7 @@ import type { TableView } from '../../types/tableView';
 import { withFilters, withSort } from './tableViews';
 
 /** A sort or filter that cannot be applied, with the view that works without it. */
-export interface ViewProblem {
+interface ViewProblem {
   title: string;
   message: string;
   actionLabel: string;

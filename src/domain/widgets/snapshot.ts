@@ -34,7 +34,7 @@ const WAITING_MESSAGE: WidgetMessage = {
 
 type SnapshotIdentity = Pick<WidgetSnapshot, 'id' | 'title' | 'project' | 'url'>;
 
-export interface SnapshotInput {
+interface SnapshotInput {
   widget: Pick<WidgetConfig, 'id' | 'sourceId' | 'data'>;
   connection: Connection;
   /** Null when the source no longer exists. */

@@ -10,7 +10,7 @@ import type { Runtime } from '../runtime';
 import { createFallbackSnapshot, createSnapshot } from './snapshot';
 import { captureWidgetData } from './widgetData';
 
-export interface WidgetChoice {
+interface WidgetChoice {
   /** The widget to change. Without it, a new one is made. */
   widgetId?: string;
   chart: Chart;

@@ -27,6 +27,6 @@ const apiUsageSchema = z.object({
 
 /** One hour's request count per service. */
 export type ApiUsageBucket = z.infer<typeof apiUsageBucketSchema>;
-export type ApiUsage = z.infer<typeof apiUsageSchema>;
+type ApiUsage = z.infer<typeof apiUsageSchema>;
 
 export const apiUsageDefinition: RecordDefinition<ApiUsage> = { name: 'apiUsages', schema: apiUsageSchema };

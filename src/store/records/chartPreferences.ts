@@ -7,7 +7,7 @@ const chartPreferenceSchema = z.object({
   kind: z.enum(['line', 'bar']),
 });
 
-export type ChartPreference = z.infer<typeof chartPreferenceSchema>;
+type ChartPreference = z.infer<typeof chartPreferenceSchema>;
 
 export const chartPreferenceDefinition: RecordDefinition<ChartPreference> = {
   name: 'chartPreferences',

@@ -10,7 +10,7 @@ const chartRequestLogSchema = z.object({
   requestTimes: z.array(z.number()),
 });
 
-export type ChartRequestLog = z.infer<typeof chartRequestLogSchema>;
+type ChartRequestLog = z.infer<typeof chartRequestLogSchema>;
 
 export const chartRequestLogDefinition: RecordDefinition<ChartRequestLog> = {
   name: 'chartRequestLogs',
