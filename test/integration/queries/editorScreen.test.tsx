@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PROJECT_STATUSES } from '../../../dev/standIn/types';
+import { findButton } from '../../support/findButton';
 import { launchApp } from '../../support/renderApp';
 import {
   changeText,
-  findButton,
   getSqlText,
   openQuery,
   pressButton,

@@ -4,7 +4,8 @@ import { runChartQuery } from '../../../src/domain/queryCharts/chartRuns';
 import { addQueryWithChart, createDefaultSettings } from '../../../src/domain/queryCharts/saveQueryChart';
 import { saveWidget } from '../../../src/domain/widgets/widgets';
 import type { TestRuntime } from '../../support/createTestRuntime';
-import { changeText, findButton, pressButton, setUpQueryScreens } from './screenSupport';
+import { findButton } from '../../support/findButton';
+import { changeText, pressButton, setUpQueryScreens } from './screenSupport';
 
 const { standIn, renderQueries, getUserSqlRequests } = setUpQueryScreens();
 const SESSIONS = { name: 'Sessions', sql: 'select id from sessions' };

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSavedQuery } from '../../../src/domain/queries/savedQueries';
+import { findButton } from '../../support/findButton';
 import { renderApp } from '../../support/renderApp';
 import { setUpStandIn } from '../../support/setUpStandIn';
 import type { TestProject } from '../../support/standIn';
@@ -8,7 +9,6 @@ type RenderOptions = Partial<Parameters<typeof renderApp>[0]> & {
   savedQueries?: Parameters<typeof createSavedQuery>[2][];
 };
 
-export const findButton = (label: string) => screen.findByLabelText(label);
 export const getSqlText = () => screen.getByLabelText('SQL').props.value;
 
 export async function changeText(label: string, text: string): Promise<void> {

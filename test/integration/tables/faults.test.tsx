@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { connectProject } from '../../../dev/scenarios/connectProject';
 import { activateConnection } from '../../../src/domain/connections/connections';
+import { findButton } from '../../support/findButton';
 import { renderApp } from '../../support/renderApp';
 import { setUpStandIn } from '../../support/setUpStandIn';
 
@@ -12,10 +13,6 @@ beforeAll(async () => {
       create table pets (id int primary key, owner_id int references owners); insert into pets values (5, 1)`,
   });
 });
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
 
 function openPath(path: string) {
   return renderApp({ standIn, project, path });

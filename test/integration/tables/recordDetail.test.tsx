@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { findButton } from '../../support/findButton';
 import { renderApp } from '../../support/renderApp';
 import { setUpStandIn } from '../../support/setUpStandIn';
 
@@ -33,10 +34,6 @@ async function openCell(tableName: string, cellLabel: string | RegExp) {
   await standIn.clearRequests();
   await app.user.press(cell);
   return app;
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
 }
 
 test('a record that 20 tables reference needs two requests', async () => {

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { findButton } from '../../support/findButton';
 import { launchApp, renderApp } from '../../support/renderApp';
 import { setUpStandIn } from '../../support/setUpStandIn';
 
@@ -24,10 +25,6 @@ afterEach(() => clock.mockRestore());
 
 function openTable(name: string, options = {}) {
   return renderApp({ standIn, project, path: `tables/public/${name}`, ...options });
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
 }
 
 function listPageOffsets() {

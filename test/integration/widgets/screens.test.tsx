@@ -3,6 +3,7 @@ import { connectProject } from '../../../dev/scenarios/connectProject';
 import { getActiveConnection } from '../../../src/domain/connections/connections';
 import { createChartLink } from '../../../src/domain/links';
 import { removeQueryChart } from '../../../src/domain/queryCharts/removeQueryChart';
+import { findButton } from '../../support/findButton';
 import { renderApp } from '../../support/renderApp';
 import { setUpStandIn } from '../../support/setUpStandIn';
 import { openLink } from '../../support/systemEvents';
@@ -18,7 +19,6 @@ beforeAll(async () => {
 });
 
 const renderWidgets = options => renderApp({ standIn, project, path: 'widgets', ...options });
-const findButton = name => screen.findByRole('button', { name });
 const listTitles = app => getDocument(app).widgets.map(({ title }) => title);
 const connectOtherProject = ({ runtime }) =>
   connectProject(runtime, { projectName: otherProject.name, label: 'Blog' });
