@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { createThemedStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { CoveredContent } from './CoveredContent';
 import { IconBox } from './IconBox';
+
+const MAX_DIALOG_WIDTH = 400;
+const MAX_DIALOG_HEIGHT_RATIO = 0.8;
 
 interface ConfirmOptions {
   title: string;
@@ -67,13 +70,19 @@ function ConfirmDialog({
 }) {
   const styles = useStyles();
   const { title, message, detail, confirmLabel, cancelLabel = 'Cancel', isDestructive = false } = options;
+  const windowSize = useWindowDimensions();
+  // On iOS, Paper nests two views and gives `maxHeight` to the inner one, where a percentage would clip the message.
+  const surfaceSize = {
+    width: Math.min(MAX_DIALOG_WIDTH, windowSize.width - 2 * spacing.xl),
+    maxHeight: windowSize.height * MAX_DIALOG_HEIGHT_RATIO,
+  };
   return (
     <Modal
       visible
       onDismiss={() => onAnswer(false)}
       overlayAccessibilityLabel="Dismiss"
       style={styles.overlay}
-      contentContainerStyle={styles.surface}
+      contentContainerStyle={[styles.surface, surfaceSize]}
     >
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.texts}>
@@ -104,11 +113,8 @@ function ConfirmDialog({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  overlay: { alignItems: 'center', padding: spacing.xl },
+  overlay: { alignItems: 'center' },
   surface: {
-    width: '100%',
-    maxWidth: 400,
-    maxHeight: '90%',
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderRadius: radius.sheet,
