@@ -62,7 +62,8 @@ function LineDrawing({ geometry, color, width, height, variant }: DrawingProps) 
           strokeLinecap="round"
         />
       )}
-      {variant === 'card' && (
+      {/* iOS does not clip a gradient to an empty path, and would fill the whole plot. */}
+      {variant === 'card' && lines.length > 0 && (
         <Path d={lines.map(line => createAreaPath(line, height)).join('')} fill={`url(#${gradientId})`} />
       )}
       <Path
