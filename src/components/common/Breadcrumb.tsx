@@ -21,6 +21,7 @@ export function Breadcrumb({ labels, onSelect }: BreadcrumbProps) {
       role="navigation"
       aria-label={labels.join(' > ')}
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
       style={styles.trail}

@@ -15,6 +15,8 @@ import { IconButton } from './IconButton';
 export const SHEET_ANIMATION_MS = 250;
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+/** Without it, a drag in any direction moves the sheet, and takes the sideways swipe of a row inside. */
+const DRAG_ACTIVATION_OFFSETS: [number, number] = [-8, 8];
 
 export interface SheetContent {
   title: string;
@@ -61,6 +63,7 @@ export function SheetPanel({
       accessibilityRole={null}
       accessibilityLabel={null}
       enablePanDownToClose
+      activeOffsetY={DRAG_ACTIVATION_OFFSETS}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.sm}
