@@ -34,7 +34,13 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <AppText variant="label" color={isSelected ? 'onFill' : 'secondaryText'} numberOfLines={1}>
+              <AppText
+                variant="label"
+                color={isSelected ? 'onFill' : 'secondaryText'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                minimumFontScale={0.8}
+              >
                 {option.label}
               </AppText>
             </View>

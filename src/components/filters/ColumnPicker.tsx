@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Column } from '../../types/catalog';
 import { formatPlural } from '../../utils/formatNumber';
 import { searchByName } from '../../utils/search';
@@ -39,7 +40,7 @@ export function ColumnPicker({ columns, selectedName, onSelect }: ColumnPickerPr
             titleColor={column.name === selectedName ? 'accent' : 'text'}
             trailing={
               <>
-                <AppText variant="monoSmall" color="secondaryText">
+                <AppText variant="monoSmall" color="secondaryText" numberOfLines={1} style={styles.typeName}>
                   {column.typeName}
                 </AppText>
                 {column.name === selectedName && <Icon name="check" color="accent" />}
@@ -56,3 +57,5 @@ export function ColumnPicker({ columns, selectedName, onSelect }: ColumnPickerPr
     </>
   );
 }
+
+const styles = StyleSheet.create({ typeName: { maxWidth: '45%' } });

@@ -29,6 +29,7 @@ function Headline({ title, content, size }: WidgetContentViewProps) {
         allowFontScaling={false}
         numberOfLines={1}
         adjustsFontSizeToFit
+        minimumFontScale={0.5}
       >
         {content.value}
         <AppText variant="label" color="secondaryText" allowFontScaling={false} style={styles.unit}>

@@ -50,6 +50,7 @@ export function CardValue({ chart, variant, hasCaption = true }: CardValueProps)
         variant={variant}
         numberOfLines={1}
         adjustsFontSizeToFit
+        minimumFontScale={0.5}
         maxFontSizeMultiplier={1.5}
         style={styles.value}
       >

@@ -55,9 +55,12 @@ export function WidgetSetupForm({ widgetId, chartId, onSaved }: WidgetSetupFormP
   return (
     <>
       <ScreenScrollView stickyHeaderIndices={height >= MIN_HEIGHT_FOR_FIXED_PREVIEW ? [0] : []}>
-        <View style={styles.preview}>
-          <WidgetBackdrop>{preview && <WidgetView snapshot={preview} size={size} />}</WidgetBackdrop>
-          <SegmentedControl label="Size" options={SIZE_OPTIONS} value={size} onChange={setSize} />
+        {/* A sticky header moves its child's style to a wrapper, where the gap would be lost. */}
+        <View>
+          <View style={styles.preview}>
+            <WidgetBackdrop>{preview && <WidgetView snapshot={preview} size={size} />}</WidgetBackdrop>
+            <SegmentedControl label="Size" options={SIZE_OPTIONS} value={size} onChange={setSize} />
+          </View>
         </View>
         <ConnectionBanner />
         <SectionLabel style={styles.label}>Show</SectionLabel>
