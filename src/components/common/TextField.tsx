@@ -4,6 +4,7 @@ import { createThemedStyles } from '../../theme/theme';
 import { radius, spacing, typography } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { BareTextInput, type BareTextInputProps } from './BareTextInput';
+import { useVoiceOverAlert } from './useVoiceOverAlert';
 
 export interface TextFieldProps extends BareTextInputProps {
   label: string;
@@ -30,6 +31,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useVoiceOverAlert(error);
 
   return (
     <View style={[styles.field, containerStyle]}>

@@ -3,6 +3,7 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { Touchable } from '../../components/common/Touchable';
+import { useVoiceOverAlert } from '../../components/common/useVoiceOverAlert';
 import type { QueryFailure, SqlLocation } from '../../domain/queries/queryError';
 import { getTint } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/theme';
@@ -43,6 +44,7 @@ export function FailureCard({
   onGoToOffset,
 }: FailureCardProps) {
   const styles = useStyles();
+  useVoiceOverAlert(message);
   return (
     <Card style={styles.card}>
       <View accessible role="alert" aria-live="polite" style={styles.row}>

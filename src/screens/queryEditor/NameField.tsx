@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { BareTextInput } from '../../components/common/BareTextInput';
+import { useVoiceOverAlert } from '../../components/common/useVoiceOverAlert';
 import type { QueryForm } from '../../hooks/useQueryForm';
 import { typography } from '../../theme/tokens';
 import { TRANSPARENT_TEXT_COLOR } from './transparentText';
@@ -20,6 +21,7 @@ function getSaveStatus({ savedQuery, hasChanges }: QueryForm): string {
 /** The editor's title, which is also the field that names the query. */
 export function NameField({ form, onFocus }: { form: QueryForm; onFocus: () => void }) {
   const [isFocused, setIsFocused] = useState(false);
+  useVoiceOverAlert(form.nameError);
   return (
     <View style={styles.field}>
       <View>

@@ -1,6 +1,7 @@
 import type { ComponentRef, Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { useVoiceOverAlert } from '../../components/common/useVoiceOverAlert';
 import { SqlText } from '../../components/sql/SqlText';
 import type { TextSelection } from '../../domain/queries/keyInsertion';
 import { applyOpacity } from '../../theme/colors';
@@ -30,6 +31,7 @@ interface SqlInputProps {
 export function SqlInput({ sql, error, maxHeight, onSelectionChange, ...inputProps }: SqlInputProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  useVoiceOverAlert(error);
   return (
     <View style={[styles.frame, error !== undefined && styles.invalidFrame, { maxHeight }]}>
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
@@ -64,7 +66,7 @@ export function SqlInput({ sql, error, maxHeight, onSelectionChange, ...inputPro
         </View>
       </ScrollView>
       {error !== undefined && (
-        <AppText role="alert" variant="caption" color="danger" style={styles.error}>
+        <AppText role="alert" aria-live="polite" variant="caption" color="danger" style={styles.error}>
           {error}
         </AppText>
       )}

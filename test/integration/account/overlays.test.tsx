@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppText } from '../../../src/components/common/AppText';
 import { Button } from '../../../src/components/common/Button';
@@ -10,6 +10,7 @@ import { ErrorBoundary } from '../../../src/components/common/ErrorBoundary';
 import { OverlayProvider } from '../../../src/components/common/OverlayProvider';
 import { RelativeTime } from '../../../src/components/common/RelativeTime';
 import { Sheet } from '../../../src/components/common/Sheet';
+import { TextField } from '../../../src/components/common/TextField';
 import { useToast } from '../../../src/components/common/ToastProvider';
 import { ThemeProvider } from '../../../src/theme/ThemeProvider';
 import { pressControl } from '../../support/pressControl';
@@ -91,6 +92,22 @@ test('a second confirmation cancels the first', async () => {
   await pressControl('Yes');
 
   expect(onAnswers).toHaveBeenCalledWith([false, true]);
+});
+
+test('the height limit of a dialog is in points, which iOS needs to show the whole message', async () => {
+  await renderInProviders(<ConfirmExample onAnswers={jest.fn()} />);
+
+  await pressControl('Ask twice');
+
+  expect(screen.getByTestId('modal-surface')).toHaveStyle({ maxHeight: expect.any(Number) });
+});
+
+test('VoiceOver reads the error of a field', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+  await renderInProviders(<TextField label="Label" error="Enter a label" />);
+
+  expect(announce).toHaveBeenLastCalledWith('Enter a label');
 });
 
 test('a toast disappears after 3 s', async () => {
