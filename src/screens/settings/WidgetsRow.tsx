@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { Badge } from '../../components/common/Badge';
 import { ListRow } from '../../components/common/ListRow';
+import { useActiveConnection } from '../../hooks/useConnections';
 import { useIsFeatureLocked, useRequireEntitlement } from '../../hooks/useEntitlement';
-import { useRuntimeSelector } from '../../hooks/useRuntime';
+import { useRecords } from '../../hooks/useRecords';
+import { useRuntime } from '../../hooks/useRuntime';
 import { formatPlural } from '../../utils/formatNumber';
 
 export function WidgetsRow() {
   const navigation = useNavigation();
   const requireEntitlement = useRequireEntitlement();
   const isLocked = useIsFeatureLocked('widgets');
-  const widgetCount = useRuntimeSelector(({ stores }) => stores.widgets.listRecords().length);
+  const widgetCount = useRecords(useRuntime().stores.widgets, useActiveConnection().id).length;
 
   async function openWidgets() {
     // After a subscription ends, the list stays reachable so that its widgets can be removed.

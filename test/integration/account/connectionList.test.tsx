@@ -145,3 +145,23 @@ test('a screen that was loading when the token was replaced loads with the new o
 
   expect(await screen.findByText('public')).toBeOnTheScreen();
 });
+
+test('Settings does not count the widgets of another project', async () => {
+  const { runtime } = await renderTwoProjects();
+  const blog = listConnections(runtime).find(({ label }) => label === 'Blog')!;
+  await pressControl('Settings', 'tab');
+
+  await act(async () => {
+    runtime.stores.widgets.saveRecord({
+      id: 'widget',
+      connectionId: blog.id,
+      source: 'metric',
+      sourceId: 'dbSize',
+      size: 'small',
+      data: null,
+      createdAt: 0,
+    });
+  });
+
+  expect(screen.getByText('For your home screen')).toBeOnTheScreen();
+});
