@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import type { ListRowProps } from '../../components/common/ListRow';
+import { RELATION_KIND_STYLES } from '../../components/tables/relationLabels';
 import { useRelations } from '../../hooks/useCatalog';
 import { useActiveConnection } from '../../hooks/useConnections';
 import { useRecords } from '../../hooks/useRecords';
@@ -11,14 +12,14 @@ import type { RelationSummary } from '../../types/catalog';
 import type { RootNavigation } from '../../types/routes/root';
 import { formatCompactCount } from '../../utils/formatNumber';
 
-export type SourceRow = Pick<ListRowProps, 'subtitle' | 'icon' | 'tone' | 'onPress'> & {
+type SourceRow = Pick<ListRowProps, 'subtitle' | 'icon' | 'tone' | 'onPress'> & {
   id: string;
   name: string;
 };
 
 function describeRelation({ kind, estimatedRowCount }: RelationSummary): string {
   if (estimatedRowCount === null) {
-    return kind === 'view' ? 'View' : 'Table';
+    return RELATION_KIND_STYLES[kind].label;
   }
   return estimatedRowCount === 1 ? 'About 1 row' : `About ${formatCompactCount(estimatedRowCount)} rows`;
 }
@@ -36,7 +37,7 @@ export function useTableRows(schema: string) {
             id: relation.name,
             name: relation.name,
             subtitle: describeRelation(relation),
-            icon: relation.kind === 'view' ? 'table-eye' : 'table',
+            icon: RELATION_KIND_STYLES[relation.kind].icon,
             tone: 'violet',
             onPress: () => navigation.push('ChartBuilder', { schema, table: relation.name }),
           }),
