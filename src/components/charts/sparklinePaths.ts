@@ -1,19 +1,19 @@
 import type { ChartGeometry } from '../../domain/charts/geometry';
 
 /** The area that the geometry's 0..1 coordinates map to, in points from the top left. */
-export interface PlotArea {
+interface PlotArea {
   left: number;
   top: number;
   width: number;
   height: number;
 }
 
-export interface Position {
+interface Position {
   x: number;
   y: number;
 }
 
-export interface BarRect extends Position {
+interface BarRect extends Position {
   width: number;
   height: number;
 }

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { useRuntime } from '../../hooks/useRuntime';
 import { createThemedStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
 import type { GridCell, GridColumn } from '../../types/grid';
@@ -9,7 +8,7 @@ import type { SheetAction } from '../common/ActionSheet';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
-import { useToast } from '../common/ToastProvider';
+import { useCopyText } from '../common/useCopyText';
 import { CellValue } from './CellValue';
 
 /** A longer value would push the buttons below it out of view. */
@@ -35,21 +34,15 @@ function CellSheetContent({
   actions = [],
 }: CellSelection & Omit<CellSheetProps, 'selection'>) {
   const styles = useStyles();
-  const { clipboard } = useRuntime().services;
-  const showToast = useToast();
+  const copyText = useCopyText();
   const text = cell.text ?? '';
   const lengthText = formatPlural([...text].length, 'character');
-
-  function copyValue() {
-    clipboard.setText(text);
-    showToast(cell.isTruncated ? `Copied only the first ${lengthText}` : 'Copied');
-  }
 
   const copyAction = {
     label: cell.isTruncated ? 'Copy this part' : 'Copy',
     icon: 'content-copy' as const,
     disabled: cell.text === null,
-    onPress: copyValue,
+    onPress: () => copyText(text, cell.isTruncated ? `Copied only the first ${lengthText}` : undefined),
   };
   const buttons = (
     <View style={styles.buttons}>

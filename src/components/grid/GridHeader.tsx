@@ -3,7 +3,8 @@ import { Animated, View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/theme';
 import type { GridColumn } from '../../types/grid';
-import { GridHeaderCell, type SortDirection } from './GridHeaderCell';
+import type { SortDirection } from '../../types/tableView';
+import { GridHeaderCell } from './GridHeaderCell';
 import { getColumnFrame, type GridLayout } from './gridLayout';
 import { listIndexes, type IndexRange } from './gridWindow';
 

@@ -2,11 +2,10 @@ import { Pressable, View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/theme';
 import type { GridColumn } from '../../types/grid';
+import type { SortDirection } from '../../types/tableView';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { CELL_PADDING, ICON_GAP, ICON_SIZE, isRightAligned, TYPE_FONT_SIZE } from './gridLayout';
-
-export type SortDirection = 'asc' | 'desc';
 
 interface GridHeaderCellProps {
   column: GridColumn;

@@ -10,8 +10,8 @@ import type { ChartSettings } from '../../store/records/queryCharts';
 import { spacing } from '../../theme/tokens';
 import type { Chart, SeriesPoint } from '../../types/chart';
 import { Sparkline } from '../charts/Sparkline';
+import { TruncatedBadge } from '../charts/TruncatedBadge';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { PLOT_HEIGHT, PreviewMessage } from './PreviewFrame';
 
 const MAX_LABELLED_BAR_COUNT = 6;
@@ -87,7 +87,7 @@ export function ChartPreview({ settings, defaultTitle, reading }: ChartPreviewPr
           <AppText variant="captionMedium" color="secondaryText" numberOfLines={1} style={styles.shrinking}>
             {chart.title}
           </AppText>
-          {chart.isTruncated && <Badge label="truncated" tone="warning" />}
+          {chart.isTruncated && <TruncatedBadge />}
         </View>
         <View style={chart.hasHistory && styles.number}>
           <AppText variant={chart.hasHistory ? 'display' : 'value'} numberOfLines={1}>

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenScrollView } from '../../components/common/Screen';
 import { Skeleton, SkeletonGroup } from '../../components/common/Skeleton';
 import { LoadErrorState } from '../../components/connections/LoadErrorState';
 import { PendingPreview, PreviewFrame } from '../../components/queryCharts/PreviewFrame';
+import { MissingRelationState } from '../../components/tables/MissingRelationState';
 import { useRelationDetails } from '../../hooks/useCatalog';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import type { RelationName } from '../../types/catalog';
@@ -18,22 +17,13 @@ interface TableChartStepProps {
 }
 
 export function TableChartStep({ relationName, filters }: TableChartStepProps) {
-  const navigation = useNavigation();
   const { data: relation, error, isLoading, refetch } = useRelationDetails(relationName);
 
   if (relation) {
     return <PlanForm relation={relation} initialFilters={filters} />;
   }
   if (relation === null) {
-    return (
-      <EmptyState
-        icon="table-off"
-        tone="secondaryText"
-        title="Table not found"
-        message="It may have been renamed or dropped."
-        action={{ label: 'Go back', onPress: navigation.goBack }}
-      />
-    );
+    return <MissingRelationState {...relationName} />;
   }
   if (!isLoading) {
     return <LoadErrorState subject="the table" error={error} onRetry={refetch} />;

@@ -1,19 +1,18 @@
 import dayjs from 'dayjs';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { IconBox } from '../../components/common/IconBox';
+import { ProgressBar } from '../../components/common/ProgressBar';
 import { Sheet } from '../../components/common/Sheet';
 import { Spinner } from '../../components/common/Spinner';
 import type { ImportProgress } from '../../domain/queries/snippetImport';
 import { useSnippetImport } from '../../hooks/useSnippetImport';
-import { createThemedStyles } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatCount, formatPlural } from '../../utils/formatNumber';
 
 function RunningImport({ totalCount, importedCount, skippedNames, resumeAt }: ImportProgress) {
-  const styles = useStyles();
   const doneCount = importedCount + skippedNames.length;
   const percentage = totalCount ? Math.round((100 * doneCount) / totalCount) : 0;
   return (
@@ -26,16 +25,15 @@ function RunningImport({ totalCount, importedCount, skippedNames, resumeAt }: Im
             : `Imported ${formatCount(doneCount)} of ${formatCount(totalCount)}`}
         </AppText>
       </View>
-      <View
+      <ProgressBar
+        percent={percentage}
+        accessible
         role="progressbar"
         aria-label="Import"
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percentage}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${percentage}%` }]} />
-      </View>
+      />
       {resumeAt !== null && (
         <Banner
           icon="timer-sand"
@@ -63,7 +61,6 @@ function describeFinishedImport({ importedCount, existingCount, skippedNames }: 
 }
 
 function FinishedImport(progress: ImportProgress) {
-  const styles = useStyles();
   const { title, message } = describeFinishedImport(progress);
   const { importedCount, existingCount, skippedNames } = progress;
   return (
@@ -134,9 +131,7 @@ export function ImportSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () 
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  track: { height: 8, borderRadius: radius.pill, backgroundColor: colors.border, overflow: 'hidden' },
-  bar: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.accent },
-}));
+});

@@ -1,10 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { ActionSheet, type SheetAction } from '../../components/common/ActionSheet';
 import { useConfirm } from '../../components/common/ConfirmProvider';
-import { useToast } from '../../components/common/ToastProvider';
+import { useCopyText } from '../../components/common/useCopyText';
 import { useQueryActions } from '../../components/queries/useQueryActions';
 import type { QueryForm } from '../../hooks/useQueryForm';
-import { useRuntime } from '../../hooks/useRuntime';
 
 interface EditorMenuProps {
   form: QueryForm;
@@ -14,19 +13,13 @@ interface EditorMenuProps {
 
 export function EditorMenu({ form, isOpen, onClose }: EditorMenuProps) {
   const navigation = useNavigation();
-  const { clipboard } = useRuntime().services;
   const confirm = useConfirm();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const { savedQuery, values, hasChanges } = form;
   const savedQueryActions = useQueryActions(savedQuery, {
     onDuplicated: copy => navigation.dispatch(StackActions.replace('QueryEditor', { queryId: copy.id })),
     onDeleted: navigation.goBack,
   });
-
-  function copySql() {
-    clipboard.setText(values.sql);
-    showToast('Copied');
-  }
 
   async function discardChanges() {
     const message = savedQuery
@@ -40,7 +33,13 @@ export function EditorMenu({ form, isOpen, onClose }: EditorMenuProps) {
   }
 
   const actions: SheetAction[] = [
-    { label: 'Copy SQL', icon: 'code-braces', tone: 'violet', disabled: values.sql === '', onPress: copySql },
+    {
+      label: 'Copy SQL',
+      icon: 'code-braces',
+      tone: 'violet',
+      disabled: values.sql === '',
+      onPress: () => copyText(values.sql),
+    },
     {
       label: 'Discard changes',
       icon: 'undo',

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { ActionSheet } from '../../components/common/ActionSheet';
 import { IconButton } from '../../components/common/IconButton';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { useToast } from '../../components/common/ToastProvider';
+import { useCopyText } from '../../components/common/useCopyText';
 import { formatRecordAsJson, getRecordSubtitle, getRecordTitle } from '../../domain/tables/recordText';
 import { useCanRunQueries } from '../../hooks/useCanRunQueries';
 import { usePushTablesScreen } from '../../hooks/usePushTablesScreen';
-import { useRuntime } from '../../hooks/useRuntime';
 import type { RelationDetails } from '../../types/catalog';
 import type { GridCell } from '../../types/grid';
 import { useShareText } from './useShareText';
@@ -18,8 +17,7 @@ interface RecordHeaderProps {
 }
 
 export function RecordHeader({ relation, cells, onRefresh }: RecordHeaderProps) {
-  const { clipboard } = useRuntime().services;
-  const showToast = useToast();
+  const copyText = useCopyText();
   const shareText = useShareText();
   const pushScreen = usePushTablesScreen();
   const canRunQueries = useCanRunQueries();
@@ -34,8 +32,10 @@ export function RecordHeader({ relation, cells, onRefresh }: RecordHeaderProps) 
     partialColumnNames.length > 0 ? `Only part of ${partialColumnNames.join(', ')} is included.` : undefined;
 
   function copyRecord() {
-    clipboard.setText(formatRecordAsJson(relation, cells));
-    showToast(partialNote ? `Copied as JSON. ${partialNote}` : 'Copied as JSON');
+    copyText(
+      formatRecordAsJson(relation, cells),
+      partialNote ? `Copied as JSON. ${partialNote}` : 'Copied as JSON',
+    );
   }
 
   return (

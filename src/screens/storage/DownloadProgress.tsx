@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { ProgressBar } from '../../components/common/ProgressBar';
 import { createThemedStyles } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatBytes } from '../../utils/formatNumber';
 
 interface DownloadProgressProps {
@@ -26,9 +27,7 @@ export function DownloadProgress({ receivedBytes, totalBytes, onCancel }: Downlo
         style={styles.progress}
       >
         <AppText variant="label">Downloading</AppText>
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar percent={percent} />
         <AppText variant="caption" color="secondaryText">
           {formatBytes(receivedBytes)} of {formatBytes(totalBytes)}
         </AppText>
@@ -50,6 +49,4 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.raisedSurface,
   },
   progress: { flex: 1, gap: 6 },
-  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.border, overflow: 'hidden' },
-  bar: { height: '100%', backgroundColor: colors.accent },
 }));

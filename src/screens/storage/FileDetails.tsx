@@ -3,19 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ListGroup } from '../../components/common/ListGroup';
-import { useToast } from '../../components/common/ToastProvider';
+import { useCopyText } from '../../components/common/useCopyText';
 import { getMimeType } from '../../domain/buckets/fileTypes';
 import { useActiveConnection } from '../../hooks/useConnections';
-import { useRuntime } from '../../hooks/useRuntime';
 import { getPublicUrl } from '../../networking/storageObjects';
 import { spacing } from '../../theme/tokens';
 import type { Bucket, StorageFile } from '../../types/storage';
 import { formatPlural } from '../../utils/formatNumber';
 
 export function FileDetails({ bucket, file }: { bucket: Bucket; file: StorageFile }) {
-  const { clipboard } = useRuntime().services;
   const { apiUrl } = useActiveConnection();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const details = {
     Path: file.key,
     Bucket: bucket.name,
@@ -25,17 +23,13 @@ export function FileDetails({ bucket, file }: { bucket: Bucket; file: StorageFil
   };
 
   function renderCopyButton(label: string, icon: 'content-copy' | 'link-variant', text: string) {
-    const copyText = () => {
-      clipboard.setText(text);
-      showToast('Copied');
-    };
     return (
       <Button
         variant="outlined"
         isCompact
         label={label}
         icon={icon}
-        onPress={copyText}
+        onPress={() => copyText(text)}
         style={styles.button}
       />
     );

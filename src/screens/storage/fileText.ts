@@ -48,7 +48,7 @@ export const NO_PREVIEW_TEXT: Record<NoPreviewCause, { title: string; message: s
   },
 };
 
-export function formatFileSize({ sizeBytes }: StorageFile): string {
+function formatFileSize({ sizeBytes }: StorageFile): string {
   return sizeBytes === null ? 'Unknown size' : formatBytes(sizeBytes);
 }
 

@@ -4,7 +4,7 @@ export interface Size {
 }
 
 /** `x` and `y` are the offset of the image's centre from the viewport's centre. */
-export interface Zoom {
+interface Zoom {
   scale: number;
   x: number;
   y: number;

@@ -5,7 +5,7 @@ import type { Figure } from '../../../domain/chartDetail/figures';
 import { formatValue } from '../../../domain/charts/formatValue';
 import { CHART_RANGES } from '../../../domain/charts/ranges';
 import { computeGrowth, type Growth } from '../../../domain/insights/growth';
-import type { TableName } from '../../../domain/metrics/metricIds';
+import type { RelationName } from '../../../types/catalog';
 import type { ChartRange, Series } from '../../../types/chart';
 import { formatDateTime } from '../../../utils/formatTime';
 import { FigureCard } from '../FigureCard';
@@ -30,7 +30,7 @@ function createGrowthFigures({ startMs, amount, percent, rate, rateUnit }: Growt
 }
 
 interface TableInsightsProps {
-  table: TableName;
+  table: RelationName;
   series: Series;
   range: ChartRange;
 }

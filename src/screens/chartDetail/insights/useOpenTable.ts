@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { TableName } from '../../../domain/metrics/metricIds';
+import type { RelationName } from '../../../types/catalog';
 import type { RootNavigation } from '../../../types/routes/root';
 
 /** Returns a function that leaves Chart Detail for a table's rows in the Tables tab. */
-export function useOpenTable(): (table: TableName) => void {
+export function useOpenTable(): (table: RelationName) => void {
   const navigation = useNavigation<RootNavigation>();
   return ({ schema, name }) =>
     navigation.popTo('Main', {
