@@ -1,10 +1,11 @@
 import type { MetricSnapshot } from '../../store/records/metricSnapshots';
+import type { RelationName } from '../../types/catalog';
 import type { Chart } from '../../types/chart';
 import { formatCount } from '../../utils/formatNumber';
 import { loadLatestSeries } from '../charts/ranges';
 import type { Runtime } from '../runtime';
 import { countRequests } from './apiUsageBuckets';
-import { createTableChartId, formatTableName, parseTableChartId, type TableName } from './metricIds';
+import { createTableChartId, formatTableName, parseTableChartId } from './metricIds';
 import { getMetricValues } from './metricValues';
 
 type MetricDefinition = Pick<Chart, 'id' | 'title' | 'color' | 'format'>;
@@ -66,7 +67,7 @@ function createSampledChart(runtime: Runtime, connectionId: string, definition: 
 }
 
 /** A table that left the five largest keeps its chart until its samples expire, since a widget may show it. */
-function createTableChart(runtime: Runtime, connectionId: string, table: TableName): Chart | null {
+function createTableChart(runtime: Runtime, connectionId: string, table: RelationName): Chart | null {
   const chart = createSampledChart(runtime, connectionId, {
     id: createTableChartId(table),
     title: formatTableName(table),

@@ -1,7 +1,4 @@
-export interface TableName {
-  schema: string;
-  name: string;
-}
+import type { RelationName } from '../../types/catalog';
 
 const TABLE_CHART_ID_PREFIX = 'tableRows.';
 
@@ -17,12 +14,12 @@ function decodeName(encodedName: string): string {
 }
 
 /** Returns an id such as "tableRows.public.orders", which needs no escaping in a URL. */
-export function createTableChartId({ schema, name }: TableName): string {
+export function createTableChartId({ schema, name }: RelationName): string {
   return `${TABLE_CHART_ID_PREFIX}${encodeName(schema)}.${encodeName(name)}`;
 }
 
 /** Returns null when `chartId` is not the id of a table's chart. */
-export function parseTableChartId(chartId: string): TableName | null {
+export function parseTableChartId(chartId: string): RelationName | null {
   if (!chartId.startsWith(TABLE_CHART_ID_PREFIX)) {
     return null;
   }
@@ -31,6 +28,6 @@ export function parseTableChartId(chartId: string): TableName | null {
 }
 
 /** Omits the default schema. */
-export function formatTableName({ schema, name }: TableName): string {
+export function formatTableName({ schema, name }: RelationName): string {
   return schema === 'public' ? name : `${schema}.${name}`;
 }
