@@ -56,7 +56,7 @@ export async function measureScrub(moveCount: number) {
     gesture.activate({ x: 0 });
   });
   for (let moveIndex = 1; moveIndex <= moveCount; moveIndex += 1) {
-    await runFrames(() => gesture.update({ x: 10 + (300 * moveIndex) / moveCount }));
+    await runFrames(() => gesture.update({ x: 10 + (280 * moveIndex) / moveCount }));
     tooltipPositions.add(JSON.stringify(screen.getByTestId('scrub-tooltip').props.jestAnimatedStyle.value));
   }
   await runFrames(() => gesture.end());
