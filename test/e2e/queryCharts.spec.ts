@@ -2,14 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/browser';
 import { startTouch } from '../support/touch';
+import { getButton } from '../support/locators';
 
 const SALES_SQL = `
   create table sales (id serial primary key, cents int, is_paid boolean, created_at timestamptz default now());
   insert into sales (cents, is_paid) values (1250, true), (800, true), (9900, false);`;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getRadio(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
+import { getButton } from '../support/locators';
 
 const TICKETS_SQL = `
   create table tickets (id int primary key, status text not null, created_at timestamptz not null);
@@ -9,10 +10,6 @@ const TICKETS_SQL = `
 
 function getCell(page: Page, columnName: string, rowNumber: number) {
   return page.getByLabel(new RegExp(`^${columnName}, row ${rowNumber}:`));
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('a descending sort and a filter show the matching rows, newest first, 50 a page', async ({

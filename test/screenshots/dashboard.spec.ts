@@ -2,12 +2,9 @@ import type { Page } from '@playwright/test';
 import { PROJECT_STATUSES, type FaultEffect } from '../../dev/standIn/types';
 import { setOnline } from '../support/browser';
 import { captureScreen, expect, test } from '../support/screenshots';
+import { getButton } from '../support/locators';
 
 const METRICS_REQUEST = { bodyIncludes: 'largest_tables' };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function waitForCards(page: Page): Promise<void> {
   await expect(getButton(page, /^Database size: \d/)).toBeVisible();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { setOnline } from '../support/browser';
 import { captureScreen, expect, test } from '../support/screenshots';
+import { getButton } from '../support/locators';
 
 const SIGNUPS_SQL = `select current_date - 14 + n::int as day, signups
 from unnest(array[52,61,58,74,69,48,44,81,88,79,96,72,66,112])
@@ -10,10 +11,6 @@ const VALUES_SQL = `select * from (values
   (1, null, '{"id":9007199254740993,"tags":["a",null]}'::jsonb, 1.5), (2, '', 'null', 'NaN'),
   (3, 'NULL', null, -20), (4, repeat('Long text ', 20000), '{}', 300.25), (5, E'two\\nlines', '[]', null)
 ) t (id, note, payload, total)`;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function selectOption(page: Page, name: string) {
   await page.getByRole('radio', { name, exact: true }).tap();

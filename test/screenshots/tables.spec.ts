@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { setOnline } from '../support/browser';
 import { captureScreen, expect, test } from '../support/screenshots';
+import { getButton } from '../support/locators';
 
 const LONG_TABLE_NAME = 'subscription_renewal_reminder_delivery_attempts_by_region_2026';
 
@@ -20,10 +21,6 @@ const EDGE_CASES_SQL = `
 
 function getCell(page: Page, columnName: string, rowNumber = 1) {
   return page.getByLabel(new RegExp(`^${columnName}, row ${rowNumber}:`));
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('schemas and tables', async ({ page, openApp }) => {

@@ -1,9 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { useConnectionProblem } from '../../hooks/useConnectionProblem';
-import { describeError } from '../../networking/describeError';
 import { spacing } from '../../theme/tokens';
-import { Banner } from '../common/Banner';
 import { ConnectionBanner } from '../connections/ConnectionBanner';
+import { RefreshErrorBanner } from '../connections/RefreshErrorBanner';
 
 interface LoadNoticesProps {
   /** The error of a request whose earlier content is still on screen. */
@@ -13,19 +11,10 @@ interface LoadNoticesProps {
 
 /** The banner below a screen's header: the connection's problem, or else why the content could not be refreshed. */
 export function LoadNotices({ refreshError, onRetry }: LoadNoticesProps) {
-  const hasConnectionProblem = useConnectionProblem() !== null;
   return (
     <>
       <ConnectionBanner style={styles.banner} />
-      {refreshError && !hasConnectionProblem && (
-        <Banner
-          tone="danger"
-          title="Could not refresh"
-          message={describeError(refreshError)}
-          action={{ label: 'Try again', onPress: onRetry }}
-          style={styles.banner}
-        />
-      )}
+      <RefreshErrorBanner error={refreshError} onRetry={onRetry} style={styles.banner} />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { RefreshButton } from '../../components/charts/RefreshButton';
-import { RefreshErrorBanner } from '../../components/charts/RefreshErrorBanner';
 import { Banner } from '../../components/common/Banner';
 import { IconButton } from '../../components/common/IconButton';
 import { PullToRefresh } from '../../components/common/PullToRefresh';
@@ -10,6 +9,7 @@ import { Screen, ScreenScrollView } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { ConnectionBanner } from '../../components/connections/ConnectionBanner';
+import { RefreshErrorBanner } from '../../components/connections/RefreshErrorBanner';
 import { createStatisticFigures } from '../../domain/chartDetail/figures';
 import { useChartView } from '../../hooks/useChartView';
 import { useDashboardPolling } from '../../hooks/useDashboardPolling';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { RefreshButton } from '../../components/charts/RefreshButton';
-import { RefreshErrorBanner } from '../../components/charts/RefreshErrorBanner';
 import { IconButton } from '../../components/common/IconButton';
 import { PullToRefresh } from '../../components/common/PullToRefresh';
 import { Screen, ScreenScrollView } from '../../components/common/Screen';
 import { ConnectionBanner } from '../../components/connections/ConnectionBanner';
+import { RefreshErrorBanner } from '../../components/connections/RefreshErrorBanner';
 import { HomeHeader } from '../../components/connections/HomeHeader';
 import { LoadErrorState } from '../../components/connections/LoadErrorState';
 import { DashboardCards } from './DashboardCards';
@@ -36,7 +36,7 @@ export function HomeScreen() {
     }
     return (
       <>
-        {problem === null && <RefreshErrorBanner error={error} onRetry={refresh} />}
+        <RefreshErrorBanner error={error} onRetry={refresh} />
         <DashboardCards
           key={connectionId}
           connectionId={connectionId}

@@ -4,12 +4,12 @@ import { PullToRefresh } from '../../components/common/PullToRefresh';
 import { Screen, ScreenScrollView } from '../../components/common/Screen';
 import { ListSkeleton } from '../../components/common/Skeleton';
 import { ConnectionBanner } from '../../components/connections/ConnectionBanner';
+import { RefreshErrorBanner } from '../../components/connections/RefreshErrorBanner';
 import { ProjectHeader } from '../../components/connections/ProjectHeader';
 import { DEFAULT_SORT } from '../../domain/buckets/listing';
 import { useBuckets } from '../../hooks/useBuckets';
 import type { StorageScreenProps } from '../../types/routes/storage';
 import { BucketList } from './BucketList';
-import { RefreshErrorBanner } from './RefreshErrorBanner';
 import { StorageErrorState } from './StorageErrorState';
 import { useCanBrowse } from './useCanBrowse';
 
@@ -60,7 +60,7 @@ export function BucketsScreen({ navigation }: StorageScreenProps<'Buckets'>) {
       />
       <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refresh} disabled={!canBrowse} />}>
         <ConnectionBanner />
-        {buckets && <RefreshErrorBanner title="Could not refresh" error={error} onRetry={refresh} />}
+        {buckets && <RefreshErrorBanner error={error} onRetry={refresh} />}
         {renderContent()}
       </ScreenScrollView>
     </Screen>

@@ -9,12 +9,12 @@ import { ScreenScrollView } from '../../components/common/Screen';
 import { ListSkeleton } from '../../components/common/Skeleton';
 import { Spinner } from '../../components/common/Spinner';
 import { ConnectionBanner } from '../../components/connections/ConnectionBanner';
+import { RefreshErrorBanner } from '../../components/connections/RefreshErrorBanner';
 import type { FolderListing } from '../../hooks/useFolderListing';
 import { spacing } from '../../theme/tokens';
 import type { StorageEntry } from '../../types/storage';
 import { formatPlural } from '../../utils/formatNumber';
 import { EntryRow } from './EntryRow';
-import { RefreshErrorBanner } from './RefreshErrorBanner';
 import { StorageErrorState } from './StorageErrorState';
 import { useCanBrowse } from './useCanBrowse';
 
@@ -93,12 +93,7 @@ export function EntryList(props: EntryListProps) {
           />
         )}
         {entries.length > 0 && !isNextPageError && (
-          <RefreshErrorBanner
-            title="Could not refresh"
-            error={error}
-            onRetry={refresh}
-            style={styles.banner}
-          />
+          <RefreshErrorBanner error={error} onRetry={refresh} style={styles.banner} />
         )}
       </View>
       {entries.length === 0 ? (
