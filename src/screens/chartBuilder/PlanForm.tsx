@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { useConfirm } from '../../components/common/ConfirmProvider';
@@ -60,6 +61,7 @@ export function PlanForm({ relation, initialFilters }: PlanFormProps) {
   const { form, previewSettings } = useChartForm(createDefaultSettings(axes));
   const addChart = useAddChart();
   const defaultTitle = suggestPlanTitle(plan);
+  const isPeriodEmpty = plan.window !== 'all' && reading?.data?.points.every(point => !point.y);
   useBackConfirmation(form.formState.isDirty);
 
   function saveChart(settings: ChartSettings) {
@@ -81,6 +83,14 @@ export function PlanForm({ relation, initialFilters }: PlanFormProps) {
             />
           )}
         </PreviewFrame>
+        {isPeriodEmpty && (
+          <Banner
+            tone="blue"
+            icon="information-outline"
+            title="Nothing in this period"
+            message="Try a longer one."
+          />
+        )}
         <PlanFields
           relation={relation}
           plan={plan}

@@ -62,6 +62,20 @@ function buildFirstBucket(window: TimeWindow, bucket: TimeBucket, time: TimeSql)
   return bucket === 'day' ? firstDate : truncateToDate(bucket, firstDate);
 }
 
+/** A table with no row in the last year ends at its last row, or empty buckets would push its data past the row cap. */
+function buildLastBucketLines(window: TimeWindow, bucket: TimeBucket, time: TimeSql): string[] {
+  const now = bucket === 'hour' ? time.now : time.localNow;
+  if (window !== 'all') {
+    return [`${now},`];
+  }
+  return [
+    '(select case',
+    `  when max(${bucket}) < now() - interval '1 year' then max(${bucket})`,
+    `  else ${now}`,
+    'end from totals),',
+  ];
+}
+
 function buildBucketedLines(plan: ChartPlan, bucket: TimeBucket, time: TimeSql): string[] {
   const alias = VALUE_ALIASES[plan.aggregate];
   const isHourly = bucket === 'hour';
@@ -76,7 +90,7 @@ function buildBucketedLines(plan: ChartPlan, bucket: TimeBucket, time: TimeSql):
     'calendar as (',
     '  select generate_series(',
     `    ${buildFirstBucket(plan.window, bucket, time)},`,
-    `    ${isHourly ? time.now : time.localNow},`,
+    ...buildLastBucketLines(plan.window, bucket, time).map(line => `    ${line}`),
     `    interval '1 ${bucket}'`,
     `  )${isHourly ? '' : '::date'} as ${bucket}`,
     ')',

@@ -12,7 +12,8 @@ const SCHEMA_SQL = `
   create table auth.users (created_at timestamptz default now());
   insert into auth.users values (default), (default);
   create table sales (id serial primary key, total int, created_at timestamptz default now());
-  insert into sales (total) values (5), (7), (30);`;
+  insert into sales (total) values (5), (7), (30);
+  create table archive as select timestamptz '2020-05-01' as created_at;`;
 /** Only the builder's statement contains this text. */
 const PREVIEW_REQUEST = { bodyIncludes: 'calendar' };
 
@@ -53,6 +54,14 @@ test('a starter that fails saves nothing', async () => {
 
   expect(await screen.findByText(/^Supabase had a problem/)).toBeOnTheScreen();
   expect(runtime.stores.savedQueries.listRecords()).toEqual([]);
+});
+
+test('a period without rows suggests a longer one', async () => {
+  const { press } = await openBuilder();
+
+  await press('Chart archive');
+
+  expect(await screen.findByText('Nothing in this period')).toBeOnTheScreen();
 });
 
 test('a built chart is an ordinary saved query', async () => {

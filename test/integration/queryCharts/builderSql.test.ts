@@ -156,6 +156,16 @@ test('all time by month runs from the first row to this month, without NULL and 
   ]);
 });
 
+test('all time ends at the last row when the table has had none for over a year', async () => {
+  await insertSales('created_at', ['2020-05-01 12:00-07', '2020-05-03 12:00-07']);
+
+  expect(listLocalPoints(await buildChart({ window: 'all', grouping: 'day' }))).toEqual([
+    ['2020-05-01', 1],
+    ['2020-05-02', 0],
+    ['2020-05-03', 1],
+  ]);
+});
+
 test('over the row cap, the newest days are kept', async () => {
   await insertSales('created_at', ['2019-01-01 12:00-08', '2026-03-10 09:00-07']);
 
