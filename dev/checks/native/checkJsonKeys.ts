@@ -34,7 +34,7 @@ function listSwiftCases(source: string): string[] {
 export function checkWidgetDocumentKeys(files: ProjectFiles): string[] {
   const expectedKeys = listKeys(
     getFile(files, 'widgetDocument.ts'),
-    /^export interface (\w+)(.*?)^}/gms,
+    /^(?:export )?interface (\w+)(.*?)^}/gms,
     /^ {2}(?<key>\w+): .*?(?<optional> \| null)?;$/gm,
   );
   const kotlinKeys = listKeys(
