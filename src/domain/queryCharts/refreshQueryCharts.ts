@@ -3,6 +3,7 @@ import { classifySql } from '../../sql/userSql/classification';
 import type { QueryChart } from '../../store/records/queryCharts';
 import type { SavedQuery } from '../../store/records/savedQueries';
 import { isFeatureLocked } from '../billing/entitlement';
+import { clearConnectionStatus } from '../connections/status';
 import { describeQueryError } from '../queries/queryError';
 import type { Runtime } from '../runtime';
 import { runChartQuery, storeReading, storeRun } from './chartRuns';
@@ -71,6 +72,10 @@ async function runJob(runtime: Runtime, job: QueryJob, signal?: AbortSignal): Pr
   } catch (error) {
     if (isConnectionFailure(error)) {
       return false;
+    }
+    if (hasFailureKind(error, 'server')) {
+      // Charts run only after the preset cards were answered, so this error belongs to the query, not the project.
+      clearConnectionStatus(runtime, connectionId, 'unreachable');
     }
     const timing = { sql, durationMs: Date.now() - startedAt, finishedAt: Date.now() };
     const reading = { data: null, problem: describeQueryError(error).message };

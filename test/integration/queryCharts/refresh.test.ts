@@ -172,6 +172,15 @@ describe('failures', () => {
     },
   );
 
+  test('a server error on one chart does not mark the project as unreachable', async () => {
+    await promoteQuery(device, TOTAL_SQL);
+    await standIn.addFault({ kind: 'serverError', pathIncludes: '/database/query', count: 1 });
+
+    await refresh();
+
+    expect(device.runtime.stores.connections.getRecord(device.connection.id).status).toBe('ok');
+  });
+
   test.each(['unauthorized', 'rateLimited'] as const)('the fault %s is left to the banner', async kind => {
     const { getChart } = await promoteQuery(device, TOTAL_SQL);
     await standIn.addFault({ kind });
