@@ -35,5 +35,6 @@ const useStyles = createThemedStyles(colors => ({
     right: spacing.lg,
     backgroundColor: colors.surface,
     borderRadius: radius.field,
+    boxShadow: '0 6px 20px #00000040',
   },
 }));
