@@ -70,10 +70,11 @@ test('Home with cached values and a problem', async ({ page, openApp, standIn, s
   await waitForCards(page);
   await setOnline(page, false);
   await captureScreen(page, 'home-offline');
-  await setOnline(page, true);
-  await expect(page.getByText('Healthy · updated just now')).toBeVisible();
+  // Going online starts a refresh, so the fault must be in place before it.
   await standIn.addFault({ kind: 'malformedJson', ...METRICS_REQUEST });
-  await captureAfterRefresh('home-refresh-failed', 'Could not refresh');
+  await setOnline(page, true);
+  await expect(page.getByText('Could not refresh')).toBeVisible();
+  await captureScreen(page, 'home-refresh-failed');
   await standIn.clearFaults();
   await standIn.setProjectStatus(shop.ref, PROJECT_STATUSES.paused);
   await captureAfterRefresh('home-paused', 'Project paused');
